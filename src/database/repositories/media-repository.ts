@@ -1,0 +1,21 @@
+import { mediaSchema, type Media, type MediaOwner } from "@/data/entities/media";
+
+import { insertRows } from "../insert-rows";
+import type { Database } from "../schema";
+
+export const MEDIA_COLUMNS = mediaSchema.keyof().options;
+
+const OWNER_COLUMNS = { log: "logId", zone: "zoneId" } as const;
+
+export function insertMedia(database: Database, media: readonly Media[]): Promise<void> {
+  return insertRows(database, "media", MEDIA_COLUMNS, media);
+}
+
+export function listMedia(database: Database, { ownerType, ownerId }: MediaOwner): Promise<Media[]> {
+  return database
+    .selectFrom("media")
+    .select(MEDIA_COLUMNS)
+    .where(OWNER_COLUMNS[ownerType], "=", ownerId)
+    .orderBy("sortIndex")
+    .execute();
+}
