@@ -1,0 +1,3 @@
+export function ExpeditionSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface ScreenProps<RouteName extends keyof ReactNavigation.RootParamList> {
+  route: { params: ReactNavigation.RootParamList[RouteName] };
+}
