@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   "kysely",
   "supercluster",
   "kdbush",
+  "color",
 ];
 
 const sharedOptions = {
