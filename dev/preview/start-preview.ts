@@ -1,0 +1,61 @@
+import type { AppServices } from "@/data/services/app-services";
+import { registerLocationHandler } from "@/services/register-location-handler";
+import { AdjustableClock } from "@dev/fakes/adjustable-clock";
+import { createBrowserDatabaseProvider } from "@dev/fakes/browser-database-provider";
+import { browserFilePicker } from "@dev/fakes/browser-file-picker";
+import { BrowserFileStore } from "@dev/fakes/browser-file-store";
+import { createBrowserMemoPlayer } from "@dev/fakes/browser-memo-player";
+import { createDownloadFileSharer } from "@dev/fakes/download-file-sharer";
+import { createFixedSpeciesLookup } from "@dev/fakes/fixed-species-lookup";
+import { GpsSimulator } from "@dev/fakes/gps-simulator";
+import { createSampleMemoRecorder } from "@dev/fakes/sample-memo-recorder";
+import { createSamplePhotoPicker } from "@dev/fakes/sample-photo-picker";
+import { SimulatedLocationProvider } from "@dev/fakes/simulated-location-provider";
+import { addDatabaseFaults, addFileStoreFaults } from "@dev/fakes/storage-faults";
+
+import packageJson from "../../package.json";
+import { createPreviewControl } from "./create-preview-control";
+import { OptionStore } from "./option-store";
+import { eraseStoredData, findPendingDataset, storeDataset } from "./stored-dataset";
+
+/** Creates the fakes, stores the requested data set and publishes `window.previewControl`. */
+export async function startPreview(): Promise<AppServices> {
+  const options = new OptionStore();
+  const pendingDataset = findPendingDataset();
+  if (pendingDataset) await eraseStoredData();
+
+  const clock = new AdjustableClock();
+  const browserFileStore = await BrowserFileStore.open(() => clock.now());
+  const browserDatabaseProvider = createBrowserDatabaseProvider(browserFileStore);
+  const fileStore = addFileStoreFaults(browserFileStore, options);
+  const locationProvider = new SimulatedLocationProvider(options);
+  const services: AppServices = {
+    appVersion: packageJson.version,
+    clock,
+    databaseProvider: addDatabaseFaults(browserDatabaseProvider, options),
+    filePicker: browserFilePicker,
+    fileSharer: createDownloadFileSharer(browserFileStore),
+    fileStore,
+    locationProvider,
+    memoPlayer: createBrowserMemoPlayer(fileStore),
+    memoRecorder: createSampleMemoRecorder(fileStore, clock, options),
+    networkMonitor: {
+      isOnline: () => options.current.network === "online",
+      subscribe: (listener) => options.subscribe(listener),
+    },
+    photoPicker: createSamplePhotoPicker(fileStore, options),
+    speciesLookup: createFixedSpeciesLookup(options),
+    MapRenderer: null,
+  };
+
+  if (pendingDataset) {
+    const faultlessServices = { ...services, databaseProvider: browserDatabaseProvider, fileStore: browserFileStore };
+    await storeDataset(faultlessServices, pendingDataset);
+  }
+
+  registerLocationHandler(services);
+  const gps = new GpsSimulator(locationProvider, clock, options);
+  gps.start();
+  window.previewControl = createPreviewControl({ services, options, clock, gps, locationProvider });
+  return services;
+}

@@ -1,0 +1,47 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./e2e/support/find-chromium";
+import type { PreviewTestOptions } from "./e2e/support/fixtures";
+
+const port = process.env.PREVIEW_PORT ?? "8081";
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig<PreviewTestOptions>({
+  outputDir: `artifacts/playwright`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Ljubljana",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    permissions: ["clipboard-read", "clipboard-write"],
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
+    { name: "screenshots-light", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2, defaultDataset: "demo" } },
+    {
+      name: "screenshots-dark",
+      testDir: "e2e/screenshots",
+      use: { deviceScaleFactor: 2, defaultDataset: "demo", colorScheme: "dark" },
+    },
+    {
+      name: "screenshots-small",
+      testDir: "e2e/screenshots",
+      use: { deviceScaleFactor: 2, defaultDataset: "longNames", viewport: { width: 320, height: 568 } },
+    },
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    url: baseURL,
+    env: { BROWSER: "none", CI: "1" },
+    reuseExistingServer: true,
+    timeout: 300_000,
+  },
+});
