@@ -19,3 +19,22 @@ export function listMedia(database: Database, { ownerType, ownerId }: MediaOwner
     .orderBy("sortIndex")
     .execute();
 }
+
+/** Deletes the owner's media rows, and returns the files that they referenced. */
+export async function deleteMedia(database: Database, { ownerType, ownerId }: MediaOwner): Promise<string[]> {
+  const rows = await database
+    .deleteFrom("media")
+    .where(OWNER_COLUMNS[ownerType], "=", ownerId)
+    .returning("fileUri")
+    .execute();
+  return rows.map(({ fileUri }) => fileUri);
+}
+
+export async function deleteMediaOwner(database: Database, { ownerType, ownerId }: MediaOwner): Promise<void> {
+  await database.deleteFrom(ownerType).where("id", "=", ownerId).execute();
+}
+
+export async function listMediaFileUris(database: Database): Promise<string[]> {
+  const rows = await database.selectFrom("media").select("fileUri").execute();
+  return rows.map(({ fileUri }) => fileUri);
+}

@@ -1,1 +1,59 @@
-export const media = {} as const;
+export const media = {
+  title: "Photos and memos",
+  count: "{{current}} of {{max}}",
+  limitReached: "A record holds at most {{max}} photos and memos. Remove one to add another.",
+  adding: "Adding…",
+  add: {
+    camera: "Camera",
+    gallery: "Gallery",
+    memo: "Memo",
+    memoLabel: "Record voice memo",
+  },
+  photo: {
+    label: "Photo {{number}} of {{total}}",
+    remove: "Remove photo {{number}}",
+    missing: "Photo missing",
+    previous: "Previous photo",
+    next: "Next photo",
+  },
+  memo: {
+    play: "Play memo {{number}}",
+    pause: "Pause memo {{number}}",
+    seek: "Position in memo {{number}}",
+    remove: "Remove memo {{number}}",
+    missing: "Memo missing",
+    missingMessage: "Its file is no longer on this phone.",
+    playFailed: "Couldn't play this memo",
+    recording: "Recording",
+    level: "Microphone level",
+    stop: "Stop",
+    stopLabel: "Stop memo",
+  },
+  remove: {
+    title: { photo: "Remove this photo?", audio: "Remove this memo?" },
+    message: "Fieldfare keeps no other copy of it.",
+    confirm: "Remove",
+  },
+  problem: {
+    cameraDenied: "Fieldfare isn't allowed to use the camera. Allow it in settings to take photos.",
+    galleryDenied: "Fieldfare isn't allowed to see your photos. Allow it in settings to attach them.",
+    microphoneDenied: "Fieldfare isn't allowed to use the microphone. Allow it in settings to record memos.",
+    photoFailed: "Couldn't add the photo. Check that this phone has free storage and try again.",
+    memoFailed: "Couldn't record the memo. Check that no call is using the microphone and that storage is free.",
+    storeFailed_one: "{{count}} file isn't attached yet. Free some storage and try again.",
+    storeFailed_other: "{{count}} files aren't attached yet. Free some storage and try again.",
+    leaveOut: "Leave out",
+  },
+  loadFailed: "Couldn't load the photos and memos.",
+  record: {
+    restored: "You hadn't saved this yet. It's just as you left it.",
+    draftFailed:
+      "Storage may be full. What you entered is still here, but will be lost if the app closes before you save.",
+    invalidFields: "Check the marked fields, then save again.",
+    deleteTitle: { log: "Delete this log?", zone: "Delete this zone?" },
+    deleteMessage_zero: "“{{name}}” will be deleted from this phone. This can't be undone.",
+    deleteMessage_one: "“{{name}}” and its photo or memo will be deleted from this phone. This can't be undone.",
+    deleteMessage_other:
+      "“{{name}}” and its {{count}} photos and memos will be deleted from this phone. This can't be undone.",
+  },
+} as const;

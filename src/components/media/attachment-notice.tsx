@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { SPACING } from "@/constants/layout";
+import { MAX_MEDIA_PER_RECORD } from "@/data/entities/media";
+import type { AttachmentEditor, AttachmentState } from "@/services/media/attachment-editor";
+import { logError } from "@/utils/log-error";
+
+import { Button } from "../control/button";
+import { Text } from "../display/text";
+import { Notice } from "../status/notice";
+
+const PERMISSION_ICONS = {
+  cameraDenied: "camera-off-outline",
+  galleryDenied: "image-off-outline",
+  microphoneDenied: "microphone-off",
+} as const;
+
+interface Props {
+  editor: AttachmentEditor;
+  state: AttachmentState;
+}
+
+function openSettings() {
+  Linking.openSettings().catch((error: unknown) => logError("Opening of the system settings", error));
+}
+
+/** Says why nothing can be attached right now, with the next action. */
+export function AttachmentNotice({ editor, state: { attachments, captures, isBusy, problem } }: Props) {
+  const { t } = useTranslation();
+  if (isBusy) {
+    return (
+      <View style={styles.row}>
+        <ActivityIndicator size={16} />
+        <Text tone="muted">{t("media.adding")}</Text>
+      </View>
+    );
+  }
+  if (captures.length > 0) {
+    return (
+      <>
+        <Notice tone="error" message={t("media.problem.storeFailed", { count: captures.length })} />
+        <View style={styles.row}>
+          <Button variant="text" label={t("media.problem.leaveOut")} onPress={() => editor.discardCaptures()} />
+          <Button variant="tonal" label={t("common.retry")} onPress={() => editor.retryCaptures()} />
+        </View>
+      </>
+    );
+  }
+  if (problem === "photoFailed" || problem === "memoFailed") {
+    return <Notice tone="error" message={t(`media.problem.${problem}`)} />;
+  }
+  if (problem !== null && problem !== "storeFailed") {
+    return (
+      <Notice
+        tone="warning"
+        icon={PERMISSION_ICONS[problem]}
+        message={t(`media.problem.${problem}`)}
+        action={{ label: t("common.openSettings"), onPress: openSettings }}
+      />
+    );
+  }
+  if (attachments.length < MAX_MEDIA_PER_RECORD) return null;
+  return <Notice tone="info" message={t("media.limitReached", { max: MAX_MEDIA_PER_RECORD })} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
+});

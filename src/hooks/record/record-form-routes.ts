@@ -1,0 +1,1 @@
+export const RECORD_FORM_ROUTES = { log: "LogForm", zone: "ZoneForm" } as const;

@@ -1,0 +1,50 @@
+import type { Draft } from "@/data/entities/draft";
+import { deleteDraft, upsertDraft } from "@/database/repositories/draft-repository";
+import type { Database } from "@/database/schema";
+import { logError } from "@/utils/log-error";
+import { ObservableState } from "@/utils/observable-state";
+
+interface Options {
+  recordId: string;
+  isStored: boolean;
+  /** Returns what the draft should be now, or null when there should be none. */
+  getDraft: () => Draft | null;
+}
+
+/** Keeps the draft row of one form current. Changes made during a write are merged into one further write. */
+export class DraftWriter {
+  readonly state = new ObservableState({ hasFailed: false });
+  private isStored: boolean;
+  private isWriteQueued = false;
+  private queue = Promise.resolve();
+
+  constructor(
+    private readonly database: Database,
+    private readonly options: Options,
+  ) {
+    this.isStored = options.isStored;
+  }
+
+  /** Resolves once the current content is written. A failure sets `hasFailed`, and the next call tries again. */
+  sync(): Promise<void> {
+    if (!this.isWriteQueued) {
+      this.isWriteQueued = true;
+      this.queue = this.queue.then(() => this.write());
+    }
+    return this.queue;
+  }
+
+  private async write(): Promise<void> {
+    this.isWriteQueued = false;
+    const draft = this.options.getDraft();
+    try {
+      if (draft) await upsertDraft(this.database, draft);
+      else if (this.isStored) await deleteDraft(this.database, this.options.recordId);
+      this.isStored = draft !== null;
+      this.state.update({ hasFailed: false });
+    } catch (error) {
+      logError(`Write of draft ${this.options.recordId}`, error);
+      this.state.update({ hasFailed: true });
+    }
+  }
+}
