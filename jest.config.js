@@ -11,6 +11,9 @@ const TRANSFORMED_PACKAGES = [
   "kysely",
   "supercluster",
   "kdbush",
+  "flatbush",
+  "flatqueue",
+  "robust-predicates",
   "color",
 ];
 
