@@ -2,6 +2,7 @@ import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIco
 
 import type { LogCategory } from "@/data/entities/log";
 import type { ZoneKind } from "@/data/entities/zone";
+import type { RecordType } from "@/data/record-selection";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -39,3 +40,9 @@ export const ZONE_KIND_STYLES: Record<ZoneKind, RecordStyle> = {
 };
 
 export const TRAIL_STYLE: RecordStyle = { icon: "shoe-print", colour: "#B4501A" };
+
+export const RECORD_TYPE_ICONS: Record<RecordType, IconName> = {
+  log: "map-marker",
+  zone: "vector-polygon",
+  trail: TRAIL_STYLE.icon,
+};

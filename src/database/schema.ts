@@ -29,6 +29,8 @@ export interface Tables {
   };
   segmentDay: { trailId: string; segment: number; localDay: string; distanceM: number };
   trackPoint: TrackPoint & { id: GeneratedAlways<string> };
+  /** The journal of a recording; `event` and `checkpoint` are JSON. */
+  recordingEvent: { trailId: string; sortKey: number; event: string; checkpoint: string | null };
   log: Log & SearchColumns;
   /** `lat` and `lon` are the mean of the vertices; `coordinates` is JSON. */
   zone: Omit<Zone, "coordinates"> & Position & SearchColumns & { coordinates: string };

@@ -65,6 +65,14 @@ CREATE TABLE trackPoint (
   FOREIGN KEY (trailId, segment) REFERENCES trailSegment ON DELETE CASCADE ON UPDATE CASCADE
 ) STRICT, WITHOUT ROWID;
 
+CREATE TABLE recordingEvent (
+  trailId TEXT NOT NULL REFERENCES trail ON DELETE CASCADE,
+  sortKey INTEGER NOT NULL,
+  event TEXT NOT NULL,
+  checkpoint TEXT,
+  PRIMARY KEY (trailId, sortKey)
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE log (
   id TEXT PRIMARY KEY,
   expeditionId TEXT NOT NULL REFERENCES expedition ON DELETE CASCADE,
@@ -88,7 +96,8 @@ CREATE TABLE log (
   notes TEXT NOT NULL CHECK (length(notes) <= 5000)
 ) STRICT;
 CREATE INDEX logByExpedition ON log (expeditionId, observedAt, id, category, localDay, lat, lon);
-CREATE INDEX logBySpecies ON log (expeditionId, speciesName) WHERE speciesName IS NOT NULL;
+CREATE INDEX logBySpecies ON log (expeditionId, speciesName, speciesCommonName, speciesTsn, count, observedAt)
+  WHERE speciesName IS NOT NULL;
 
 CREATE TABLE zone (
   id TEXT PRIMARY KEY,
