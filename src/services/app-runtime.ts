@@ -1,17 +1,30 @@
 import type { AppServices } from "@/data/services/app-services";
 import { openDatabase, type OpenedDatabase } from "@/database/open-database";
 
+import { LocationMonitor } from "./recording/location-monitor";
+import { Recorder } from "./recording/recorder";
+import { loadOpenTrail } from "./recording/store-events";
+import { TrackingController } from "./recording/tracking-controller";
+
 /** The device services with the opened database. It satisfies `StorageContext`. */
 export interface AppRuntime extends AppServices, OpenedDatabase {
   /** When this process opened the database. */
   openedAt: number;
+  recorder: Recorder;
+  locationMonitor: LocationMonitor;
+  trackingController: TrackingController;
 }
 
 const runtimePromises = new WeakMap<AppServices, Promise<AppRuntime>>();
 
 async function createRuntime(services: AppServices): Promise<AppRuntime> {
-  const openedAt = services.clock.now();
-  return { ...services, ...(await openDatabase(services.databaseProvider)), openedAt };
+  const { clock, databaseProvider, locationProvider } = services;
+  const openedAt = clock.now();
+  const { database, isNewDatabase } = await openDatabase(databaseProvider);
+  const recorder = new Recorder(database, clock, await loadOpenTrail(database));
+  const locationMonitor = new LocationMonitor(locationProvider);
+  const trackingController = new TrackingController({ database, locationProvider, locationMonitor, recorder });
+  return { ...services, database, isNewDatabase, openedAt, recorder, locationMonitor, trackingController };
 }
 
 /** The UI and the location task share one runtime, and so one connection. After a failure, the next call retries. */

@@ -1,5 +1,8 @@
 import { trackPointSchema, type TrackPoint } from "@/data/entities/trail";
+import type { Position } from "@/data/geo";
+import type { LocationFix } from "@/data/services/location-provider";
 
+import { executeSql } from "../execute-sql";
 import { insertRows } from "../insert-rows";
 import type { Database } from "../schema";
 
@@ -7,4 +10,33 @@ export const TRACK_POINT_COLUMNS = trackPointSchema.keyof().options;
 
 export function insertTrackPoints(database: Database, points: readonly TrackPoint[]): Promise<void> {
   return insertRows(database, "trackPoint", TRACK_POINT_COLUMNS, points);
+}
+
+export async function upsertRecordedPoint(
+  database: Database,
+  { trailId, segment, pointIndex }: Pick<TrackPoint, "trailId" | "segment" | "pointIndex">,
+  { lat, lon, altitudeM, accuracyM, timestamp }: LocationFix,
+): Promise<void> {
+  await executeSql(
+    database,
+    `REPLACE INTO trackPoint (trailId, segment, pointIndex, lat, lon, altitudeM, accuracyM, recordedAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [trailId, segment, pointIndex, lat, lon, altitudeM, accuracyM, timestamp],
+  );
+}
+
+export function listSegmentPositions(
+  database: Database,
+  trailId: string,
+  segment: number,
+  firstPointIndex = 0,
+): Promise<Position[]> {
+  return database
+    .selectFrom("trackPoint")
+    .select(["lat", "lon"])
+    .where("trailId", "=", trailId)
+    .where("segment", "=", segment)
+    .where("pointIndex", ">=", firstPointIndex)
+    .orderBy("pointIndex")
+    .execute();
 }

@@ -1,1 +1,86 @@
-export const recording = {} as const;
+export const recording = {
+  record: "Record",
+  recordTrail: "Record trail",
+  pause: "Pause trail",
+  resume: "Resume trail",
+  stop: "Stop trail",
+  state: { recording: "Recording", paused: "Paused" },
+  distance: "Distance",
+  accuracy: "± {{length}}",
+  noSignal: "No GPS",
+  openMap: "Open map",
+  otherExpedition: "In {{name}}",
+  switchExpedition: "Switch",
+  switchToExpedition: "Switch to {{name}}",
+  saved: "Trail saved",
+  viewTrail: "View",
+  alreadyOpen: "Stop the current trail before you start another",
+  confirmStop: {
+    title: "Stop this trail?",
+    message: "It will be saved, and can't be resumed afterwards. For a break, pause it instead.",
+    confirm: "Stop and save",
+  },
+  stopFirst: {
+    title: "Stop the current trail first?",
+    beforeStart: "A trail is still open in {{name}}, and only one can record at a time. It will be saved there.",
+    beforeChange: "A trail is still open in {{name}}. It has to be stopped before you continue.",
+    stopAndStart: "Stop and start new",
+  },
+  background: {
+    title: "Keep recording with the screen off?",
+    message:
+      "To record from your pocket, Fieldfare needs your location all the time. Choose that option on the next screen. It's used only while a trail is recording, and never leaves this phone.",
+    confirm: "Continue",
+    cancel: "Not now",
+  },
+  problem: {
+    storageFull: { message: "Your trail is waiting in memory. Free some storage before you close the app." },
+    notAsked: {
+      title: "Show where you are",
+      message: "Fieldfare uses your location to record trails and place logs.",
+    },
+    denied: {
+      title: "Location access is off",
+      message: "Trails can't be recorded. Long-press the map to place a log.",
+    },
+    revoked: {
+      title: "Location access was removed",
+      message: "Your trail is paused and its points are kept. Allow location to resume.",
+    },
+    servicesOff: {
+      title: "Location services are off",
+      message: "Turn them on to see where you are and record trails.",
+    },
+    approximate: {
+      title: "Only approximate location",
+      message: "It's too coarse for a trail. Allow precise location.",
+    },
+    interrupted: {
+      title: "Your trail was paused",
+      message: "Location wasn't available. Everything before that is kept.",
+    },
+    waiting: { title: "Waiting for GPS", message: "This is quickest under open sky." },
+    weak: { title: "Weak GPS", message: "Positions this rough are left out of trails." },
+    foregroundOnly: {
+      title: "Recording only while the app is open",
+      message: "Allow location all the time to record with the screen off.",
+    },
+  },
+  remedy: {
+    requestPermission: "Allow",
+    requestBackgroundPermission: "Allow",
+    requestServices: "Turn on",
+    openSettings: "Settings",
+    resume: "Resume",
+    retrySave: "Retry",
+    showTips: "Tips",
+  },
+  requestFailed: "Couldn't open that. Change location access in your phone's settings.",
+  gpsTips: {
+    title: "Getting a better signal",
+    sky: "Move away from cliffs, buildings and dense canopy.",
+    carry: "Carry the phone in your hand or high in your pack.",
+    wait: "Without a network, the first position can take a few minutes.",
+    battery: "Turn off battery saver, which can switch GPS off.",
+  },
+} as const;

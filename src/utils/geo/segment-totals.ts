@@ -1,5 +1,5 @@
 import type { TrackPoint } from "@/data/entities/trail";
-import type { Coordinate } from "@/data/geo";
+import type { Coordinate, Position } from "@/data/geo";
 
 import { DAY_MS, getDayStart, getLocalDay } from "../local-time";
 import { getDistanceM } from "./distance";
@@ -13,6 +13,10 @@ export interface SegmentTotals {
   /** Each step counts toward the local day of its later point. Steps without a time count toward no day. */
   distanceMByDay: Map<string, number>;
   simplifiedLine: Coordinate[];
+}
+
+export function simplifySegment(positions: readonly Position[]): Coordinate[] {
+  return simplifyPath(positions, SIMPLIFIED_LINE_TOLERANCE_M);
 }
 
 export function computeSegmentTotals(points: readonly TrackPoint[], utcOffsetMin: number): SegmentTotals {
@@ -32,6 +36,5 @@ export function computeSegmentTotals(points: readonly TrackPoint[], utcOffsetMin
     }
     distanceMByDay.set(day, (distanceMByDay.get(day) ?? 0) + stepM);
   }
-  const simplifiedLine = simplifyPath(points, SIMPLIFIED_LINE_TOLERANCE_M);
-  return { pointCount: points.length, distanceM, distanceMByDay, simplifiedLine };
+  return { pointCount: points.length, distanceM, distanceMByDay, simplifiedLine: simplifySegment(points) };
 }

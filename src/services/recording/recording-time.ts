@@ -1,0 +1,24 @@
+import type { SegmentProgress, TrailProgress } from "@/data/recording";
+import { MINUTE_MS } from "@/utils/local-time";
+
+const MAX_SILENCE_MS = 5 * MINUTE_MS;
+
+/** Whether the receiver was silent for so long before `time` that the segment ended at its last fix. */
+export function hasGapBefore(segment: SegmentProgress, time: number): boolean {
+  return time - segment.lastActivityAt > MAX_SILENCE_MS;
+}
+
+/** When the segment ends if it is closed at `time`. */
+export function getSegmentEnd(segment: SegmentProgress, time: number): number {
+  return hasGapBefore(segment, time) ? segment.lastActivityAt : Math.max(time, segment.lastActivityAt);
+}
+
+export function getOpenSegmentDurationMs(trail: TrailProgress | null, now: number): number {
+  const segment = trail?.openSegment;
+  return segment ? getSegmentEnd(segment, now) - segment.startedAt : 0;
+}
+
+/** Excludes pauses and gaps. */
+export function getRecordingTimeMs(trail: TrailProgress, now: number): number {
+  return trail.closedDurationMs + getOpenSegmentDurationMs(trail, now);
+}
