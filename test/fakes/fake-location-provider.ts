@@ -45,7 +45,7 @@ export class FakeLocationProvider implements LocationProvider {
     return Promise.resolve(() => void this.headingListeners.delete(listener));
   }
 
-  startBackgroundUpdates() {
+  startBackgroundUpdates(_intervalS: number) {
     this.isBackgroundRunning = true;
     return Promise.resolve();
   }

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
@@ -15,7 +14,8 @@ import { OtherExpeditionRow } from "./other-expedition-row";
 
 const MAX_LABEL_SCALE = 1.3;
 
-function LiveFigures() {
+/** The open trail's time and distance, at the top of the Map. */
+export function RecordingBanner() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const totals = useLiveTotals();
@@ -45,11 +45,6 @@ function LiveFigures() {
       <OtherExpeditionRow expeditionId={expeditionId} />
     </Panel>
   );
-}
-
-/** The open trail's time and distance, at the top of the Map. It does not tick behind another screen. */
-export function RecordingBanner() {
-  return useIsFocused() ? <LiveFigures /> : null;
 }
 
 const styles = StyleSheet.create({

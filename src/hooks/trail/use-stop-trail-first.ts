@@ -25,7 +25,7 @@ export function useStopTrailFirst(
       const expedition = await getExpedition(database, expeditionId);
       const isConfirmed = await confirm({
         title: t("recording.stopFirst.title"),
-        message: t(`recording.stopFirst.${purpose}`, { name: expedition?.name }),
+        message: t(`recording.stopFirst.${purpose}`, { name: expedition?.name ?? "" }),
         confirmLabel: t(purpose === "beforeStart" ? "recording.stopFirst.stopAndStart" : "recording.stop"),
       });
       if (!isConfirmed) return false;
