@@ -39,3 +39,18 @@ export async function getZone(database: Database, zoneId: string): Promise<Zone 
   const row = await database.selectFrom("zone").select(ZONE_COLUMNS).where("id", "=", zoneId).executeTakeFirst();
   return row ? parseZoneRow(row) : null;
 }
+
+/** The names of the expedition's zones, except the zone `excludedZoneId`. */
+export async function listZoneNames(
+  database: Database,
+  expeditionId: string,
+  excludedZoneId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom("zone")
+    .select("name")
+    .where("expeditionId", "=", expeditionId)
+    .where("id", "!=", excludedZoneId)
+    .execute();
+  return rows.map(({ name }) => name);
+}

@@ -10,14 +10,14 @@ import { hasSelfIntersection } from "./self-intersection";
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
 
-export const MIN_VERTEX_COUNTS: Record<ZoneGeometryType, number> = { polygon: 3, line: 2 };
+const MIN_VERTEX_COUNTS: Record<ZoneGeometryType, number> = { polygon: 3, line: 2 };
 
 export type ShapeProblem =
   "tooFewPolygonVertices" | "tooFewLineVertices" | "tooManyVertices" | "collinearVertices" | "selfIntersection";
 
 export type ShapeMeasurements = Pick<Zone, "areaHa" | "lengthM">;
 
-function isSameCoordinate([lon, lat]: Coordinate, other: Coordinate | undefined): boolean {
+export function isSameCoordinate([lon, lat]: Coordinate, other: Coordinate | undefined): boolean {
   return other !== undefined && lat === other[1] && (lon - other[0]) % 360 === 0;
 }
 
@@ -58,4 +58,8 @@ export function measureShape({ geometryType, coordinates }: ZoneShape): ShapeMea
   return geometryType === "polygon"
     ? { areaHa: getAreaHa(coordinates), lengthM: null }
     : { areaHa: null, lengthM: getPathLengthM(coordinates.map(toPosition)) };
+}
+
+export function getPerimeterM(coordinates: readonly Coordinate[]): number {
+  return getPathLengthM([...coordinates, ...coordinates.slice(0, 1)].map(toPosition));
 }
