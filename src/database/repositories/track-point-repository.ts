@@ -40,3 +40,22 @@ export function listSegmentPositions(
     .orderBy("pointIndex")
     .execute();
 }
+
+/** The trail's next `limit` points after `previous`, in order. */
+export function listPointsAfter(
+  database: Database,
+  trailId: string,
+  previous: Pick<TrackPoint, "segment" | "pointIndex"> | undefined,
+  limit: number,
+) {
+  const { segment, pointIndex } = previous ?? { segment: 0, pointIndex: -1 };
+  return database
+    .selectFrom("trackPoint")
+    .select(["segment", "pointIndex", "lat", "lon", "altitudeM"])
+    .where("trailId", "=", trailId)
+    .where(({ eb, refTuple, tuple }) => eb(refTuple("segment", "pointIndex"), ">", tuple(segment, pointIndex)))
+    .orderBy("segment")
+    .orderBy("pointIndex")
+    .limit(limit)
+    .execute();
+}

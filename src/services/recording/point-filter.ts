@@ -5,7 +5,10 @@ const MAX_ACCURACY_M = 50;
 const MIN_STEP_M = 3;
 const MAX_SPEED_MPS = 100;
 const MIN_MOVING_SPEED_MPS = 0.2;
-const DRIFT_ACCURACY_RADIUS_COUNT = 2;
+const DRIFT_RADIUS_COUNT = 2;
+/** An accuracy radius holds 68% of the errors, so over a long rest some fixes wander beyond two of them. */
+const LONG_REST_DRIFT_RADIUS_COUNT = 3;
+const LONG_REST_MS = 60_000;
 /** Receivers deliver with jitter, so a fix may come this much earlier than the interval. */
 const MIN_INTERVAL_FRACTION = 0.8;
 
@@ -32,7 +35,9 @@ export function isJump(previous: LocationFix, fix: LocationFix): boolean {
 
 function isStationaryDrift(previous: LocationFix, fix: LocationFix): boolean {
   const isAtRest = fix.speedMps !== null && fix.speedMps >= 0 && fix.speedMps < MIN_MOVING_SPEED_MPS;
-  return isAtRest && getDistanceM(previous, fix) <= DRIFT_ACCURACY_RADIUS_COUNT * (fix.accuracyM ?? 0);
+  const isLongRest = fix.timestamp - previous.timestamp > LONG_REST_MS;
+  const radiusCount = isLongRest ? LONG_REST_DRIFT_RADIUS_COUNT : DRIFT_RADIUS_COUNT;
+  return isAtRest && getDistanceM(previous, fix) <= radiusCount * (fix.accuracyM ?? 0);
 }
 
 /** Whether a usable fix becomes the point after `previous`. */

@@ -164,6 +164,20 @@ describe("stationary drift", () => {
     expect((await recordAndStop(fixes)).distanceM).toBeLessThanOrEqual(getBaseRuleDistanceM(fixes) / 4);
   });
 
+  it.each([
+    { timeS: 5, northM: 9.9, pointCount: 1 },
+    { timeS: 5, northM: 10.1, pointCount: 2 },
+    { timeS: 65, northM: 14.9, pointCount: 1 },
+    { timeS: 65, northM: 15.1, pointCount: 2 },
+  ])(
+    "has $pointCount point(s) after a 5 m fix at rest, $northM m and $timeS s on",
+    async ({ timeS, northM, pointCount }) => {
+      const fixes = [buildFixAt(0, 0), buildFixAt(timeS, northM, { speedMps: 0.19 })];
+
+      expect(await recordFixes(fixes)).toMatchObject({ pointCount });
+    },
+  );
+
   it("records under 20 m for 360 fixes within 8 m of one point at speed 0", async () => {
     const fixes = buildFixes(360, (index) =>
       buildFix({
