@@ -39,6 +39,9 @@ export class SimulatedLocationProvider implements LocationProvider {
   }
 
   requestBackgroundPermission() {
+    if (this.options.current.backgroundLocation === "undetermined") {
+      this.options.update({ backgroundLocation: "granted" });
+    }
     return this.getAccess();
   }
 

@@ -1,7 +1,7 @@
 /** Every state of the simulated phone, by query parameter. The first value is the default. */
 export const OPTION_VALUES = {
   location: ["granted", "undetermined", "denied", "blocked", "approximate", "servicesOff"],
-  backgroundLocation: ["granted", "denied"],
+  backgroundLocation: ["granted", "undetermined", "denied"],
   movement: ["auto", "walk", "stand"],
   speed: ["1", "5", "20"],
   signal: ["good", "weak", "none"],

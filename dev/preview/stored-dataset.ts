@@ -2,6 +2,7 @@ import { deleteDatabaseAsync } from "expo-sqlite";
 
 import type { AppServices } from "@/data/services/app-services";
 import { openRuntime } from "@/services/app-runtime";
+import { seedDataset } from "@dev/demo/seed-dataset";
 import { DATABASE_NAME } from "@dev/fakes/browser-database-provider";
 import { deleteBrowserFiles } from "@dev/fakes/browser-file-store";
 
@@ -35,6 +36,7 @@ export async function eraseStoredData(): Promise<void> {
 export async function storeDataset(services: AppServices, dataset: DatasetName): Promise<void> {
   if (dataset !== "empty") {
     const runtime = await openRuntime(services);
+    await seedDataset(runtime, dataset);
     await runtime.database.destroy();
   }
   localStorage.setItem(DATASET_KEY, dataset);

@@ -6,6 +6,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/workbench.css" />
   </head>
   <body>
     <div id="root"></div>

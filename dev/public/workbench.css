@@ -1,0 +1,173 @@
+.workbench {
+  --ground: #dfe4de;
+  --surface: #fff;
+  --track: #f1f3ef;
+  --text: #17201c;
+  --muted: #4f5b55;
+  --primary: #1f4d3f;
+  --on-primary: #fff;
+  --container: #d3e8dc;
+
+  display: flex;
+  flex: 1;
+  gap: 40px;
+  align-items: center;
+  justify-content: center;
+  padding: 0 24px;
+  background: var(--ground);
+  color: var(--text);
+  font:
+    13px/1.4 Inter,
+    system-ui,
+    sans-serif;
+
+  @media (prefers-color-scheme: dark) {
+    --ground: #121815;
+    --surface: #1f2924;
+    --track: #161d19;
+    --text: #e7ede9;
+    --muted: #a7b3ac;
+    --primary: #8fd3b4;
+    --on-primary: #06281c;
+    --container: #23453a;
+  }
+
+  iframe {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border: 10px solid #0a0d0c;
+    border-radius: min(52px, max(24px, 100vh - 700px));
+    background: #f1f3ef;
+    box-shadow:
+      0 0 0 1.5px #4f5b55,
+      0 24px 60px rgb(0 0 0 / 30%);
+  }
+
+  aside {
+    display: grid;
+    gap: 8px;
+    width: 580px;
+    max-height: calc(100vh - 28px);
+    overflow-y: auto;
+  }
+
+  header {
+    display: flex;
+    gap: 12px;
+    align-items: center;
+    margin-bottom: 4px;
+  }
+
+  img {
+    width: 48px;
+    border-radius: 11px;
+  }
+
+  h1,
+  h2,
+  p {
+    margin: 0;
+  }
+
+  h1 {
+    font-size: 20px;
+  }
+
+  h2 {
+    display: flex;
+    justify-content: space-between;
+    margin-bottom: 2px;
+    font-size: 14px;
+  }
+
+  p,
+  h2 span,
+  .label {
+    color: var(--muted);
+    font-size: 13px;
+    font-weight: 400;
+    font-variant-numeric: tabular-nums;
+  }
+
+  section {
+    display: grid;
+    gap: 5px;
+    padding: 12px 16px;
+    border-radius: 8px;
+    background: var(--surface);
+  }
+
+  .row {
+    display: grid;
+    grid-template-columns: 104px 1fr;
+    align-items: center;
+  }
+
+  .choices {
+    display: flex;
+    flex-wrap: wrap;
+    padding: 2px;
+    border-radius: 8px;
+    background: var(--track);
+  }
+
+  button,
+  .actions label {
+    flex: 1;
+    padding: 5px 6px;
+    border: 0;
+    border-radius: 6px;
+    background: none;
+    color: inherit;
+    font: inherit;
+    text-align: center;
+    white-space: nowrap;
+    cursor: pointer;
+  }
+
+  button:hover {
+    background: var(--container);
+  }
+
+  button[aria-pressed="true"] {
+    background: var(--primary);
+    color: var(--on-primary);
+  }
+
+  .actions {
+    display: flex;
+    gap: 6px;
+    margin: 4px 0 0;
+    padding: 0;
+    border: 0;
+  }
+
+  .actions button,
+  .actions label {
+    padding: 7px 6px;
+    background: var(--container);
+    color: var(--primary);
+    font-weight: 600;
+  }
+
+  .actions:disabled {
+    opacity: 0.5;
+  }
+
+  .actions label:focus-within {
+    outline: auto;
+  }
+
+  input[type="file"] {
+    position: absolute;
+    width: 1px;
+    opacity: 0;
+  }
+
+  progress {
+    width: 100%;
+    height: 18px;
+    accent-color: var(--primary);
+  }
+}
