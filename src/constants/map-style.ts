@@ -3,7 +3,10 @@ export const MAX_ZOOM = 20;
 export const CAMERA_ANIMATION_DURATION_MS = 350;
 
 /** Diameters in points. The marker images are generated from these. */
-export const MARKER_SIZES = { log: 32, cluster: 36, selection: 48, position: 20, vertex: 20 } as const;
+export const MARKER_SIZES = { log: 32, logIcon: 18, cluster: 36, selection: 48, position: 20, vertex: 20 } as const;
+
+/** Google's map shows a cluster with the image of the highest count that it reaches: 37 logs read "20+". */
+export const CLUSTER_IMAGE_COUNTS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100, 200, 500, 1000] as const;
 
 /** In points. A casing or a selection adds its width to that of the line. */
 export const STROKE_WIDTHS = { trail: 3.5, corridor: 5, outline: 2, shape: 3, guide: 3, casing: 3, selection: 2 };
@@ -19,6 +22,8 @@ export const MARKER_COLOURS = {
   selection: "#2E9E73",
 } as const;
 
+export const MARKER_SHADOW = "0 1px 3px rgba(0, 0, 0, 0.35)";
+export const SELECTION_FILL = "#2E9E7359";
 export const ACCURACY_COLOURS = { fill: "#1A6FE029", stroke: "#1A6FE066" } as const;
 
 const LIGHT_MAP_COLOURS = {

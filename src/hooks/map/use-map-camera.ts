@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import type { Position } from "@/data/geo";
+import type { MapCamera, MapRendererHandle } from "@/data/services/map-renderer";
+import {
+  centerCamera,
+  fitCamera,
+  getScreenDistance,
+  WALKING_ZOOM,
+  WORLD_CAMERA,
+  type MapFrame,
+} from "@/services/map/camera";
+import type { Bounds } from "@/utils/geo/web-mercator";
+
+// In points. The camera rests until the user has moved this far, so that most fixes redraw no overlay.
+const FOLLOW_SLACK = 40;
+const MIN_FOLLOW_ZOOM = 14;
+
+/** `fit` keeps the bounds in view, `follow` keeps the user in view, and `free` leaves the camera to gestures. */
+export type CameraMode = "fit" | "follow" | "free";
+
+interface Options extends MapFrame {
+  initialMode: CameraMode;
+  /** Defaults to the camera of `initialMode`. */
+  initialCamera?: MapCamera;
+  bounds: Bounds | null;
+  position: Position | null;
+}
+
+export function useMapCamera({ initialMode, initialCamera, bounds, position, size, insets }: Options) {
+  const frame = { size, insets };
+  const rendererRef = useRef<MapRendererHandle>(null);
+  const [mode, setMode] = useState(initialMode);
+  const [camera, setCamera] = useState(() => {
+    if (initialCamera) return initialCamera;
+    if (position && (initialMode === "follow" || !bounds)) return centerCamera(position, WALKING_ZOOM, frame);
+    return bounds ? fitCamera(bounds, frame) : WORLD_CAMERA;
+  });
+
+  function centerOnUser(slack: number) {
+    if (!position) return;
+    const target = centerCamera(position, camera.zoom < MIN_FOLLOW_ZOOM ? WALKING_ZOOM : camera.zoom, frame);
+    if (target.zoom !== camera.zoom || getScreenDistance(camera.center, target.center, camera.zoom) > slack) {
+      rendererRef.current?.animateCamera(target);
+    }
+  }
+
+  const followUser = useEffectEvent(() => centerOnUser(FOLLOW_SLACK));
+  useEffect(() => {
+    if (mode === "follow") followUser();
+  }, [mode, position, size, insets.top, insets.bottom]);
+
+  const fitBounds = useEffectEvent(() => bounds && rendererRef.current?.animateCamera(fitCamera(bounds, frame)));
+  useEffect(() => {
+    if (mode === "fit") fitBounds();
+  }, [mode, bounds, size, insets.top, insets.bottom]);
+
+  return {
+    rendererRef,
+    camera,
+    mode,
+    setMode,
+    onCameraChange: setCamera,
+    recentre: () => {
+      setMode("follow");
+      centerOnUser(0);
+    },
+    moveTo: (target: MapCamera) => {
+      setMode("free");
+      rendererRef.current?.animateCamera(target);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { StyleSheet } from "react-native";
+import MapView, {
+  PROVIDER_GOOGLE,
+  type MapPressEvent,
+  type MapStyleElement,
+  type MapType,
+  type MarkerPressEvent,
+} from "react-native-maps";
+
+import { MAX_ZOOM, MIN_ZOOM } from "@/constants/map-style";
+import type { MapLayer } from "@/data/entities/settings";
+import type { MapRendererProps } from "@/data/services/map-renderer";
+
+import { fromLatLng } from "./conversions";
+import { DARK_MAP_STYLE } from "./dark-map-style";
+import { LiveOverlays } from "./live-overlays";
+import { ShapeOverlay, VERTEX_MARKER_ID } from "./shape-overlay";
+import { StoredOverlays } from "./stored-overlays";
+import { useGoogleCamera } from "./use-google-camera";
+
+const MAP_TYPES: Record<MapLayer, MapType> = {
+  standard: "standard",
+  terrain: "terrain",
+  satellite: "hybrid",
+  grid: "none",
+};
+
+// Android keeps the previous style when the prop is removed, so the light theme passes an empty one.
+const LIGHT_MAP_STYLE: MapStyleElement[] = [];
+
+const MAX_PADDING_SHARE = 0.45;
+
+/** Mounting this without an API key crashes the app, so the entry point then passes no `MapRenderer`. */
+export function GoogleMap(props: MapRendererProps) {
+  const { size, bottomInset = 0, layer, isDark, isInteractive, overlays, selectedId, shape } = props;
+  const { liveLine, guideLine, position, onLoad, onPress, onLongPress, onVertexDragEnd } = props;
+  const cameraProps = useGoogleCamera(props);
+  // Padding lifts Google's logo above the panels. The same at the top keeps the camera at the view's centre.
+  const padding = Math.round(Math.min(bottomInset, size.height * MAX_PADDING_SHARE));
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    // A marker's press can also bubble up to the map.
+    if (nativeEvent.action !== "marker-press") onPress?.(fromLatLng(nativeEvent.coordinate));
+  }
+
+  function handleMarkerPress({ nativeEvent }: MarkerPressEvent) {
+    if (nativeEvent.id !== VERTEX_MARKER_ID) onPress?.(fromLatLng(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      {...cameraProps}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType={MAP_TYPES[layer]}
+      // The app's theme can differ from the system's, so only the style makes the map dark.
+      userInterfaceStyle="light"
+      customMapStyle={isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
+      mapPadding={{ top: padding, bottom: padding, left: 0, right: 0 }}
+      paddingAdjustmentBehavior="never"
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      showsMyLocationButton={false}
+      moveOnMarkerPress={false}
+      poiClickEnabled={false}
+      onMapLoaded={() => onLoad?.()}
+      onPress={handlePress}
+      onMarkerPress={handleMarkerPress}
+      // iOS ignores poiClickEnabled, and reports a tap on a place only through this event.
+      onPoiClick={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+    >
+      <StoredOverlays overlays={overlays} selectedId={selectedId} isDark={isDark} isDimmed={Boolean(shape)} />
+      <LiveOverlays liveLine={liveLine} guideLine={guideLine} position={position} isDark={isDark} />
+      {shape && <ShapeOverlay shape={shape} isDark={isDark} onVertexDragEnd={onVertexDragEnd} />}
+    </MapView>
+  );
+}
