@@ -1,1 +1,13 @@
-export const goTo = {} as const;
+export const goTo = {
+  start: "Go to",
+  startWithDirection: "Go to · {{distance}} {{direction}}",
+  stop: "Stop guidance",
+  arrived: "You have arrived",
+  insideZone: "You are in the zone",
+  remainingDistance: "{{distance}} {{direction}} of you",
+  bearing: "{{degrees}}° {{direction}}",
+  northUp: "No compass · north is up",
+  noFix: "Waiting for GPS…",
+  noAccess: "Turn on location to see the way",
+  compassPoints: { n: "N", ne: "NE", e: "E", se: "SE", s: "S", sw: "SW", w: "W", nw: "NW" },
+} as const;

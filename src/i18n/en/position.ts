@@ -1,1 +1,42 @@
-export const position = {} as const;
+export const position = {
+  label: "Position",
+  copy: "Copy position",
+  copied: "Position copied",
+  copyFailed: "Couldn't copy the position",
+  formats: { decimal: "Decimal", dms: "DMS", utm: "UTM", mgrs: "MGRS" },
+  sheet: {
+    title: "Enter a position",
+    format: "Coordinate format",
+    latitude: "Latitude",
+    longitude: "Longitude",
+    utm: "Zone, easting and northing",
+    mgrs: "Grid reference",
+    understoodAs: "Understood as",
+    submit: "Use position",
+    hints: {
+      decimal: "Use a minus sign for south and west. You can paste both values into either field.",
+      dms: "Spaces can stand in for the symbols, as in 45 46 19.8 N.",
+      utm: "For example 33T 450058 5068940, on WGS 84.",
+      mgrs: "For example 33T VL 50058 68940, on WGS 84.",
+    },
+  },
+  problem: {
+    unreadableAngle: "Enter one value, such as -12.5 or 12°30'S",
+    sexagesimalRange: "Minutes and seconds must be below 60",
+    signAndHemisphere: "Use a sign or a letter for the hemisphere, not both",
+    latitudeHemisphere: "A latitude takes N or S",
+    longitudeHemisphere: "A longitude takes E or W",
+    ambiguousComma: "The comma could be a decimal mark or separate two values. Put a space between the values.",
+    ambiguousPair: "It isn't clear where the latitude ends. Put a semicolon between the two values.",
+    unreadableUtm: "Enter the zone with its letter, the easting and the northing",
+    unreadableMgrs: "Enter the zone with its letter, the two letters of the square and 4 to 10 digits",
+    zoneRange: "The zone must be between 1 and 60",
+    eastingRange: "The easting must be between 100000 and 900000",
+    northingRange: "That northing is outside the UTM grid",
+    bandMismatch: "That position is not in band {{band}}. Check the letters and the northing.",
+    ambiguousBand:
+      "S could mean band S, north of the equator, or south. Write {{zone}}N for north or {{zone}}{{southernBand}} for south.",
+    unequalDigits: "The easting and the northing need the same number of digits",
+    unknownSquare: "Zone {{zone}} has no square {{square}}",
+  },
+} as const;
