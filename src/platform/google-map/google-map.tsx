@@ -28,15 +28,11 @@ const MAP_TYPES: Record<MapLayer, MapType> = {
 // Android keeps the previous style when the prop is removed, so the light theme passes an empty one.
 const LIGHT_MAP_STYLE: MapStyleElement[] = [];
 
-const MAX_PADDING_SHARE = 0.45;
-
 /** Mounting this without an API key crashes the app, so the entry point then passes no `MapRenderer`. */
 export function GoogleMap(props: MapRendererProps) {
-  const { size, bottomInset = 0, layer, isDark, isInteractive, overlays, selectedId, shape } = props;
+  const { layer, isDark, isInteractive, overlays, selectedId, shape } = props;
   const { liveLine, guideLine, position, onLoad, onPress, onLongPress, onVertexDragEnd } = props;
   const cameraProps = useGoogleCamera(props);
-  // Padding lifts Google's logo above the panels. The same at the top keeps the camera at the view's centre.
-  const padding = Math.round(Math.min(bottomInset, size.height * MAX_PADDING_SHARE));
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     // A marker's press can also bubble up to the map.
@@ -56,7 +52,6 @@ export function GoogleMap(props: MapRendererProps) {
       // The app's theme can differ from the system's, so only the style makes the map dark.
       userInterfaceStyle="light"
       customMapStyle={isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
-      mapPadding={{ top: padding, bottom: padding, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}

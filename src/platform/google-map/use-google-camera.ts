@@ -8,45 +8,61 @@ import { logError } from "@/utils/log-error";
 
 import { fromLatLng, toGoogleCamera } from "./conversions";
 
+const MAX_PADDING_SHARE = 0.45;
+
 /** Returns the props of `MapView` that set and report its camera. */
-export function useGoogleCamera({ ref, camera, isInteractive, onCameraChange, onGestureStart }: MapRendererProps) {
+export function useGoogleCamera(props: MapRendererProps) {
+  const { ref, camera, size, bottomInset = 0, isInteractive, onCameraChange, onGestureStart } = props;
   const mapViewRef = useRef<MapView>(null);
-  const isReady = useRef(false);
-  const pendingCamera = useRef<MapCamera | null>(null);
+  const [isReady, setIsReady] = useState(false);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
+  // The native map drops a move before it is ready, and Android cancels one when the padding changes.
+  const unconfirmedTarget = useRef<MapCamera | null>(null);
 
   useImperativeHandle(ref, () => ({
     animateCamera(target) {
-      if (isReady.current) {
+      unconfirmedTarget.current = target;
+      if (isReady)
         mapViewRef.current?.animateCamera(toGoogleCamera(target), { duration: CAMERA_ANIMATION_DURATION_MS });
-        return;
-      }
-      // The native map drops commands until it is ready. The move is reported now, in case it never is.
-      pendingCamera.current = target;
-      onCameraChange?.(target);
+      // The map may never become ready, and the grid that replaces it starts at the reported camera.
+      else onCameraChange?.(target);
     },
   }));
 
+  function confirmTarget() {
+    if (unconfirmedTarget.current) mapViewRef.current?.setCamera(toGoogleCamera(unconfirmedTarget.current));
+    unconfirmedTarget.current = null;
+  }
+
   function onMapReady() {
-    isReady.current = true;
-    if (pendingCamera.current) mapViewRef.current?.setCamera(toGoogleCamera(pendingCamera.current));
-    pendingCamera.current = null;
+    setIsReady(true);
+    confirmTarget();
   }
 
   function onRegionChangeStart(_region: Region, { isGesture }: Details) {
-    if (isGesture) onGestureStart?.();
+    if (!isGesture) return;
+    unconfirmedTarget.current = null;
+    onGestureStart?.();
   }
 
-  // The event's region has no zoom, and its latitude is not the centre of the projected view.
   function onRegionChangeComplete() {
-    if (!isReady.current) return;
+    if (!isReady) return;
+    if (unconfirmedTarget.current) {
+      onCameraChange?.(unconfirmedTarget.current);
+      confirmTarget();
+      return;
+    }
+    // The event's region has no zoom, and its latitude is not the centre of the projected view.
     mapViewRef.current
       ?.getCamera()
       .then(({ center, zoom = camera.zoom }) => onCameraChange?.({ center: fromLatLng(center), zoom }))
       .catch((error: unknown) => logError("MapView.getCamera", error));
   }
 
-  return isInteractive
-    ? { ref: mapViewRef, initialCamera, onMapReady, onRegionChangeStart, onRegionChangeComplete }
-    : { camera: toGoogleCamera(camera) };
+  if (!isInteractive) return { camera: toGoogleCamera(camera) };
+  // Padding lifts Google's logo above the panels; the same at the top keeps the camera at the view's centre.
+  // Android throws a NullPointerException when it changes between layout and onMapReady.
+  const padding = isReady ? Math.round(Math.min(bottomInset, size.height * MAX_PADDING_SHARE)) : 0;
+  const mapPadding = { top: padding, bottom: padding, left: 0, right: 0 };
+  return { ref: mapViewRef, initialCamera, mapPadding, onMapReady, onRegionChangeStart, onRegionChangeComplete };
 }

@@ -1,0 +1,69 @@
+import { getCenter, getMarker, getMap, tapMarker, waitForStillMap } from "../map-actions";
+import { expect, test } from "../support/fixtures";
+
+test("an expedition, a preview card and the layers", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.openTab("Map");
+  await waitForStillMap(page);
+  await takeScreenshot("map");
+
+  await tapMarker(page, getMarker(page, / log$/).first());
+  await expect(page.getByRole("button", { name: /^Open / })).toBeVisible();
+  await takeScreenshot("map-preview");
+
+  await preview.pressButton("Map layers");
+  await takeScreenshot("map-layers");
+});
+
+test("recording offline on the grid", async ({ page, preview, takeScreenshot }) => {
+  await preview.open({ network: "offline" });
+  await preview.openTab("Map");
+  await preview.pressButton("Map layers");
+  await page.getByRole("radio", { name: "Grid" }).click();
+  await preview.pressButton("Done");
+  await takeScreenshot("map-grid");
+
+  await preview.pressButton("Record trail");
+  await expect.poll(async () => (await preview.getStatus()).isBackgroundRunning).toBe(true);
+  await preview.walk(120, 40);
+  await preview.walk(90, 350);
+  await waitForStillMap(page);
+  await takeScreenshot("map-offline-recording");
+
+  await preview.setOptions({ signal: "weak" });
+  await preview.stand(20);
+  await takeScreenshot("map-stacked-banners");
+});
+
+test("zoomed in", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.openTab("Map");
+  await waitForStillMap(page);
+  const { x, y } = await getCenter(getMap(page).getByTestId("map-zone").first());
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -450);
+  await waitForStillMap(page);
+  await takeScreenshot("map-zoomed-in");
+});
+
+test("a large expedition", async ({ page, preview, takeScreenshot }) => {
+  test.slow();
+  await preview.open({ dataset: "large" });
+  await preview.openTab("Map");
+  await waitForStillMap(page);
+  await takeScreenshot("map-large");
+});
+
+test("no expedition, then an empty one", async ({ page, preview, takeScreenshot }) => {
+  await preview.open({ dataset: "empty" });
+  await preview.openTab("Map");
+  await takeScreenshot("map-no-expedition");
+
+  await preview.openTab("Expeditions");
+  await preview.pressButton("Create an expedition");
+  await preview.fillField("Name", "River Survey");
+  await preview.pressButton("Save");
+  await preview.openTab("Map");
+  await waitForStillMap(page);
+  await takeScreenshot("map-empty");
+});
