@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import type { AppRuntime } from "@/services/app-runtime";
 import { purgeHiddenExpeditions } from "@/services/expedition/delete-expedition";
+import { deleteOrphanMapFiles } from "@/services/offline-map/delete-offline-map";
 import { logError } from "@/utils/log-error";
 
 import { useRuntime } from "./use-runtime";
@@ -16,5 +17,6 @@ export function useUnfinishedWorkCleanup(): void {
     if (cleanedRuntimes.has(runtime)) return;
     cleanedRuntimes.add(runtime);
     purgeHiddenExpeditions(runtime).catch((error: unknown) => logError("Purge of hidden expeditions", error));
+    deleteOrphanMapFiles(runtime).catch((error: unknown) => logError("Deletion of orphan map files", error));
   }, [runtime]);
 }

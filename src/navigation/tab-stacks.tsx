@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { useSettings } from "@/hooks/use-settings";
 import { ArchivedExpeditionsScreen } from "@/screens/archived-expeditions-screen";
 import { ExpeditionSummaryScreen } from "@/screens/expedition-summary-screen";
 import { ExpeditionsScreen } from "@/screens/expeditions-screen";
@@ -17,13 +18,17 @@ import { NAVIGATOR_PROPS } from "./stack-options";
 
 const Stack = createNativeStackNavigator<ExpeditionsStackParamList & MapStackParamList & RecordsStackParamList>();
 
-const recordDetailScreens = (
-  <>
-    <Stack.Screen name="LogDetail" component={LogDetailScreen} />
-    <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
-    <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
-  </>
-);
+/** A Detail closes when another expedition becomes active. */
+function useRecordDetailScreens() {
+  const { activeExpeditionId } = useSettings();
+  return (
+    <Stack.Group navigationKey={activeExpeditionId ?? "none"}>
+      <Stack.Screen name="LogDetail" component={LogDetailScreen} />
+      <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
+      <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
+    </Stack.Group>
+  );
+}
 
 export function ExpeditionsStack() {
   return (
@@ -39,6 +44,7 @@ export function ExpeditionsStack() {
 }
 
 export function MapStack() {
+  const recordDetailScreens = useRecordDetailScreens();
   return (
     <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Map" component={MapScreen} />
@@ -48,6 +54,7 @@ export function MapStack() {
 }
 
 export function RecordsStack() {
+  const recordDetailScreens = useRecordDetailScreens();
   return (
     <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Records" component={RecordsScreen} />

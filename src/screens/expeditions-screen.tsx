@@ -1,22 +1,91 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/control/button";
+import { IconButton } from "@/components/control/icon-button";
+import { LinkRow } from "@/components/control/link-row";
+import { ExpeditionList } from "@/components/expedition/expedition-list";
 import { Screen } from "@/components/layout/screen";
 import { EmptyState } from "@/components/status/empty-state";
+import { QueryContent } from "@/components/status/query-content";
+import { SPACING } from "@/constants/layout";
+import { useExpeditionOverviews } from "@/hooks/expedition/use-expedition-overviews";
+import { useSettings } from "@/hooks/use-settings";
+import { formatQuantity, getTrailDistance } from "@/utils/format/measurements";
 
 export function ExpeditionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { units } = useSettings();
+  const query = useExpeditionOverviews();
+  const expeditions = query.data?.filter(({ status }) => status === "active") ?? [];
+  const archivedCount = (query.data?.length ?? 0) - expeditions.length;
+  const totalDistance = getTrailDistance(
+    expeditions.reduce((sum, { distanceM }) => sum + distanceM, 0),
+    units,
+  );
+  const openForm = () => navigation.navigate("ExpeditionForm", { expeditionId: null });
+  const openImport = () => navigation.navigate("Import");
+
   return (
-    <Screen title={t("common.tabs.expeditions")}>
-      <EmptyState icon="compass" title={t("expedition.list.emptyTitle")} message={t("expedition.list.emptyMessage")}>
-        <Button
-          icon="plus"
-          label={t("expedition.list.create")}
-          onPress={() => navigation.navigate("ExpeditionForm", { expeditionId: null })}
-        />
-      </EmptyState>
+    <Screen
+      title={t("common.tabs.expeditions")}
+      subtitle={
+        expeditions.length > 0
+          ? `${t("expedition.list.count", { count: expeditions.length })} · ${formatQuantity(totalDistance)}`
+          : undefined
+      }
+      actions={
+        <>
+          <IconButton icon="tray-arrow-down" label={t("expedition.list.import")} onPress={openImport} />
+          <IconButton icon="cog-outline" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />
+        </>
+      }
+    >
+      <QueryContent query={query}>
+        {(allExpeditions) =>
+          allExpeditions.length === 0 ? (
+            <EmptyState
+              icon="compass"
+              title={t("expedition.list.emptyTitle")}
+              message={t("expedition.list.emptyMessage")}
+            >
+              <Button icon="plus" label={t("expedition.list.create")} onPress={openForm} />
+              <Button variant="text" label={t("expedition.list.restoreBackup")} onPress={openImport} />
+            </EmptyState>
+          ) : (
+            <>
+              <ExpeditionList
+                expeditions={expeditions}
+                footer={
+                  archivedCount > 0 ? (
+                    <LinkRow
+                      icon="archive-outline"
+                      label={t("expedition.archive.title")}
+                      value={String(archivedCount)}
+                      onPress={() => navigation.navigate("ArchivedExpeditions")}
+                    />
+                  ) : null
+                }
+              />
+              <Button icon="plus" label={t("expedition.list.new")} onPress={openForm} style={styles.newButton} />
+            </>
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  newButton: {
+    position: "absolute",
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    minHeight: 56,
+    paddingLeft: 20,
+    paddingRight: SPACING.xl,
+    boxShadow: "0 2px 8px rgba(0, 0, 0, 0.28)",
+  },
+});

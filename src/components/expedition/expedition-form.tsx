@@ -29,7 +29,6 @@ export function ExpeditionForm({ expedition }: Props) {
           control={control}
           name="name"
           label={t("expedition.form.name")}
-          placeholder={t("expedition.form.namePlaceholder")}
           characterLimit={MAX_EXPEDITION_NAME_LENGTH}
           autoCapitalize="words"
         />

@@ -24,7 +24,6 @@ export async function purgeExpedition({ database, fileStore }: StorageContext, e
     }
   }
 
-  await fileStore.delete(`${EXPORT_DIRECTORY}/${expeditionId}`);
   for (const table of ["log", "zone"] as const) {
     let batch;
     do {
@@ -41,11 +40,18 @@ export async function purgeExpedition({ database, fileStore }: StorageContext, e
 }
 
 /** Hides the expedition in one write, so that a kill during the purge never shows half of it. */
-export async function deleteExpedition(context: StorageContext, expeditionId: string): Promise<void> {
+export async function deleteExpedition(
+  context: StorageContext,
+  expeditionId: string,
+  onHidden?: () => void,
+): Promise<void> {
+  // Export files go first: on a full disk, that frees the space that the database needs for the rest.
+  await context.fileStore.delete(`${EXPORT_DIRECTORY}/${expeditionId}`);
   await context.database.transaction().execute(async (transaction) => {
     await updateExpedition(transaction, expeditionId, { lifecycle: "deleting" });
     await clearActiveExpedition(transaction, expeditionId);
   });
+  onHidden?.();
   await purgeExpedition(context, expeditionId);
 }
 
