@@ -1,18 +1,8 @@
-/** Immutable state outside React, in the form that `useSyncExternalStore` reads. */
-export class ObservableState<State extends object> {
-  private readonly listeners = new Set<() => void>();
+import { ObservableValue } from "./observable-value";
 
-  constructor(private state: State) {}
-
-  readonly get = (): State => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
-
+/** An observable object that is replaced, never mutated, when some of its properties change. */
+export class ObservableState<State extends object> extends ObservableValue<State> {
   update(changes: Partial<State>): void {
-    this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.set({ ...this.get(), ...changes });
   }
 }

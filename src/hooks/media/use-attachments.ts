@@ -1,15 +1,15 @@
-import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Attachment } from "@/data/entities/media";
 import type { AttachmentEditor } from "@/services/media/attachment-editor";
 
 import { useConfirm } from "../use-confirm";
+import { useObservableValue } from "../use-observable-value";
 
 export function useAttachments(editor: AttachmentEditor) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const state = useSyncExternalStore(editor.state.subscribe, editor.state.get);
+  const state = useObservableValue(editor.state);
 
   async function removeAttachment(attachment: Attachment) {
     const isConfirmed = await confirm({

@@ -13,6 +13,7 @@ import type { RecordFormDefinition } from "@/services/record/record-form-definit
 
 import { playHaptic } from "../haptics";
 import { useDiscardGuard } from "../use-discard-guard";
+import { useObservableValue } from "../use-observable-value";
 import { useRuntime } from "../use-runtime";
 import { useStorageMutation } from "../use-storage-mutation";
 
@@ -68,8 +69,7 @@ export function useRecordForm<Fields extends FieldValues, Input>(
   }, [editor, subscribe, getValues, isDirty]);
   useMemoFinalisation(editor.attachments);
 
-  const draftState = editor.draftWriter.state;
-  const hasDraftFailed = useSyncExternalStore(draftState.subscribe, () => draftState.get().hasFailed);
+  const hasDraftFailed = useObservableValue(editor.draftWriter.hasFailed);
   const areAttachmentsChanged = useSyncExternalStore(editor.attachments.state.subscribe, editor.attachments.hasChanges);
   const leaveAfterSave = useDiscardGuard(
     content.isRestored || isDirty || areAttachmentsChanged,

@@ -2,7 +2,7 @@ import type { Draft } from "@/data/entities/draft";
 import { deleteDraft, upsertDraft } from "@/database/repositories/draft-repository";
 import type { Database } from "@/database/schema";
 import { logError } from "@/utils/log-error";
-import { ObservableState } from "@/utils/observable-state";
+import { ObservableValue } from "@/utils/observable-value";
 
 interface Options {
   recordId: string;
@@ -13,7 +13,7 @@ interface Options {
 
 /** Keeps the draft row of one form current. Changes made during a write are merged into one further write. */
 export class DraftWriter {
-  readonly state = new ObservableState({ hasFailed: false });
+  readonly hasFailed = new ObservableValue(false);
   private isStored: boolean;
   private isWriteQueued = false;
   private queue = Promise.resolve();
@@ -41,10 +41,10 @@ export class DraftWriter {
       if (draft) await upsertDraft(this.database, draft);
       else if (this.isStored) await deleteDraft(this.database, this.options.recordId);
       this.isStored = draft !== null;
-      this.state.update({ hasFailed: false });
+      this.hasFailed.set(false);
     } catch (error) {
       logError(`Write of draft ${this.options.recordId}`, error);
-      this.state.update({ hasFailed: true });
+      this.hasFailed.set(true);
     }
   }
 }
