@@ -28,6 +28,8 @@ interface Options {
   storedIds: readonly string[];
   /** Awaited before a picker opens, because Android can kill the app while it is open. */
   waitForDraft: () => Promise<void>;
+  /** False from the start of a save: the form still takes taps while it closes. */
+  isEditable: () => boolean;
 }
 
 export function countAttachments({ attachments, captures }: AttachmentState): number {
@@ -114,6 +116,7 @@ export class AttachmentEditor {
   }
 
   async remove(attachment: Attachment): Promise<void> {
+    if (!this.options.isEditable()) return;
     this.state.update({ attachments: this.state.get().attachments.filter(({ id }) => id !== attachment.id) });
     await this.options.waitForDraft();
     await this.deleteAddedFiles([attachment]);
@@ -137,7 +140,8 @@ export class AttachmentEditor {
 
   private canAdd(): boolean {
     const state = this.state.get();
-    return !state.isBusy && state.memoRecording === null && countAttachments(state) < MAX_MEDIA_PER_RECORD;
+    const isIdle = !state.isBusy && state.memoRecording === null;
+    return this.options.isEditable() && isIdle && countAttachments(state) < MAX_MEDIA_PER_RECORD;
   }
 
   private runOperation(problem: AttachmentProblem, operate: () => Promise<void>): Promise<void> {

@@ -30,6 +30,7 @@ export class RecordEditor<Fields, Input> {
       attachments: content.attachments,
       storedIds: content.storedAttachmentIds,
       waitForDraft: () => this.syncDraft(),
+      isEditable: () => this.isOpen,
     });
     this.attachments.state.subscribe(() => void this.syncDraft());
   }
