@@ -35,6 +35,7 @@ export function Photo({ path, contentFit = "cover", isFullResolution }: Props) {
   }
   return (
     <Image
+      testID="photo"
       source={{ uri }}
       contentFit={contentFit}
       allowDownscaling={!isFullResolution}
