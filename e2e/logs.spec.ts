@@ -1,0 +1,63 @@
+import { createExpedition, openLogDetail, openLogForm, recordMemo } from "./log-actions";
+import { expect, test } from "./support/fixtures";
+
+test.beforeEach(async ({ preview }) => {
+  await preview.open();
+  await createExpedition(preview);
+});
+
+test("acceptance check 4: a wildlife log with a photo and a 5 s memo", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Wildlife");
+  await preview.fillField("Title", "Otter family");
+  await preview.fillField("Count", "3");
+  await preview.pressButton("Camera");
+  await recordMemo(page, preview, 5);
+
+  await preview.pressButton("Save");
+
+  await expect(page.getByLabel("Wildlife log")).toBeVisible();
+  await openLogDetail(page, preview, "Otter family");
+  await expect(page.getByText("3", { exact: true })).toBeVisible();
+  const photo = page.getByRole("button", { name: "Photo 1 of 1" }).locator("img");
+  await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+  // Real time passes between the clicks too, so the memo is a little longer than the clock was advanced.
+  await expect(page.getByText(/^0:00 \/ 0:0[5-7]$/)).toBeVisible();
+  await preview.pressButton("Play memo 1");
+  await expect(page.getByText(/^0:0[1-4] \//)).toBeVisible();
+});
+
+test("an unsaved log with a photo is restored after a kill", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Water");
+  await preview.pressButton("Camera");
+  await expect(page.getByRole("button", { name: "Photo 1 of 1" })).toBeVisible();
+  await preview.fillField("Notes", "Turbid after rain");
+  await expect.poll(() => preview.queryDatabase("SELECT 1 FROM draft WHERE fields LIKE '%Turbid%'")).toHaveLength(1);
+
+  await preview.relaunch();
+
+  await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("Turbid after rain");
+  await expect(page.getByRole("button", { name: "Photo 1 of 1" })).toBeVisible();
+});
+
+test("a double click on Save stores one log", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Water");
+  await expect(page.getByRole("button", { name: "Edit position" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Save" }).dblclick();
+
+  await expect(page.getByText("New log")).toBeHidden();
+  expect(await preview.queryDatabase("SELECT title FROM log")).toEqual([{ title: "Water" }]);
+});
+
+test("deleting a log deletes its files", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Photo");
+  await preview.pressButton("Camera");
+  await preview.pressButton("Save");
+  await openLogDetail(page, preview, /^Photo$/);
+  expect(await preview.listFiles("media")).toHaveLength(1);
+
+  await preview.pressButton("Delete");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+
+  await expect.poll(() => preview.listFiles("media")).toEqual([]);
+});
