@@ -15,7 +15,6 @@ export function usePositionSnapshot(): LocationFix | null {
     useCallback(() => {
       const latestFix = locationMonitor.latestFix.get();
       if (isRecentFix(latestFix, clock.now())) return setSnapshot(latestFix);
-      setSnapshot(null);
       const stopWatching = locationMonitor.watchPosition((fix) => {
         setSnapshot(fix);
         if (isRecentFix(fix, clock.now())) stopWatching();

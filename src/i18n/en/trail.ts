@@ -1,7 +1,7 @@
 export const trail = {
   defaultName: "Trail {{dateTime}}",
   title: "Trail",
-  subtitle: "Trail · {{day}}",
+  subtitle: "Trail · {{moment}}",
   distance: "Distance",
   recordingTime: "Recording time",
   started: "Started",
@@ -26,7 +26,7 @@ export const trail = {
   segments: {
     title: "Segments",
     name: "Segment {{number}}",
-    showAll: "Show all {{count, number}}",
+    now: "now",
     showMore: "Show more",
   },
   rename: { action: "Rename trail", name: "Name" },

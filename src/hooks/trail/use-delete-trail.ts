@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { recordQueryKeys } from "@/constants/query-keys";
+import type { Trail } from "@/data/entities/trail";
+import { deleteTrail } from "@/database/repositories/trail-repository";
+import { formatQuantity, getTrailDistance } from "@/utils/format/measurements";
+
+import { useConfirm } from "../use-confirm";
+import { useSettings } from "../use-settings";
+import { useSnackbar } from "../use-snackbar";
+import { useStorageMutation } from "../use-storage-mutation";
+import { useStopTrailFirst } from "./use-stop-trail-first";
+
+/** Returns a function that asks, deletes the trail, and leaves its Detail. */
+export function useDeleteTrail(trail: Trail): () => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const stopTrailFirst = useStopTrailFirst();
+  const deletion = useStorageMutation({
+    write: ({ database }) => deleteTrail(database, trail.id),
+    invalidates: recordQueryKeys.trail,
+    onSuccess: () => {
+      showSnackbar({ text: t("trail.delete.done") });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return async () => {
+    if (trail.state !== "stopped" && !(await stopTrailFirst(trail.expeditionId))) return;
+    const isConfirmed = await confirm({
+      title: t("trail.delete.title", { name: trail.name }),
+      message: t("trail.delete.message", { distance: formatQuantity(getTrailDistance(trail.distanceM, units)) }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.run();
+  };
+}
