@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ActiveExpeditionGate } from "@/components/expedition/active-expedition-gate";
+import { GoToPanel } from "@/components/go-to/go-to-panel";
 import { LocationBanner } from "@/components/location/location-banner";
 import { ExpeditionMap } from "@/components/map/expedition-map";
 import { MapActionBar } from "@/components/map/map-action-bar";
@@ -51,6 +52,7 @@ function ExpeditionMapScreen({ expedition }: { expedition: Expedition }) {
       <TopPanels onHeightChange={setTopInset}>
         <RecordingBanner />
         <LocationBanner />
+        <GoToPanel />
       </TopPanels>
       <BottomPanels onHeightChange={setBottomInset}>
         {selection && <PreviewCard hit={selection} />}

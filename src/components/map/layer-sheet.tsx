@@ -6,7 +6,7 @@ import { onlineMapStatusAtom } from "@/atoms/map-atoms";
 import { SPACING } from "@/constants/layout";
 import type { MapLayer } from "@/data/entities/settings";
 import { useBaseMap } from "@/hooks/map/use-base-map";
-import type { OfflineMap } from "@/data/entities/offline-map";
+import { useOfflineMaps } from "@/hooks/offline-map/use-offline-maps";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
 
@@ -30,7 +30,7 @@ export function LayerSheet({ onDismiss, onManageOfflineMaps }: Props) {
   const { mapLayer, offlineMapId } = useSettings();
   const updateSettings = useUpdateSettings();
   const setOnlineMapStatus = useSetAtom(onlineMapStatusAtom);
-  const offlineMaps: OfflineMap[] = [];
+  const offlineMaps = useOfflineMaps().data ?? [];
   const baseMap = useBaseMap();
   const shownLayer = baseMap.type === "online" ? mapLayer : "grid";
 

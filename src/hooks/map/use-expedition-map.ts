@@ -8,6 +8,7 @@ import { fitCamera } from "@/services/map/camera";
 import { getContentBounds, type MapContent } from "@/services/map/select-overlays";
 import { toCoordinate } from "@/utils/geo/distance";
 
+import { useGoToTarget } from "../go-to/use-go-to-target";
 import { useInteractiveMap } from "./use-interactive-map";
 
 /** The Map tab's map: it opens on the whole expedition, follows a recording, and frames a "Go to" target. */
@@ -15,6 +16,8 @@ export function useExpeditionMap(expeditionId: string, content: MapContent, inse
   const bounds = useMemo(() => getContentBounds(content), [content]);
   const map = useInteractiveMap({ expeditionId, content, bounds, insets, initialMode: bounds ? "fit" : "follow" });
   const { camera, position, isRecording, setMode } = map;
+  const goToTarget = useGoToTarget();
+  const target = goToTarget?.position;
 
   const setMapTabCamera = useSetAtom(mapTabCameraAtom);
   useEffect(() => setMapTabCamera({ expeditionId, camera }), [expeditionId, camera, setMapTabCamera]);
@@ -23,5 +26,13 @@ export function useExpeditionMap(expeditionId: string, content: MapContent, inse
     if (isRecording) setMode("follow");
   }, [isRecording, setMode]);
 
-  return { ...map, bounds, guideLine: null };
+  const hasPosition = position !== null;
+  const frameTarget = useEffectEvent(() => {
+    const targetBounds = target && getPositionBounds(position ? [position, target] : [target]);
+    if (targetBounds) map.moveTo(fitCamera(targetBounds, map));
+  });
+  useEffect(() => frameTarget(), [target?.lat, target?.lon, hasPosition]);
+
+  const guideLine = position && goToTarget && [position, goToTarget.nearestPosition].map(toCoordinate);
+  return { ...map, bounds, guideLine };
 }

@@ -6,6 +6,7 @@ import type { OfflineMap } from "@/data/entities/offline-map";
 import type { MapRendererProps } from "@/data/services/map-renderer";
 import { createScreenProjection } from "@/services/map/screen-projection";
 
+import { OfflineTileLayer } from "../../offline-map/offline-tile-layer";
 import { GridLines } from "./grid-lines";
 import { LiveLayer } from "./live-layer";
 import { MarkerLayer } from "./marker-layer";
@@ -23,12 +24,17 @@ export function GridScene({ overscan, ...props }: GridMapProps & { overscan: num
   const width = props.size.width + 2 * overscan;
   const height = props.size.height + 2 * overscan;
   const projection = useMemo(() => createScreenProjection(camera, { width, height }), [camera, width, height]);
+  const tiles = useMemo(
+    () => offlineMap && <OfflineTileLayer offlineMap={offlineMap} {...camera} width={width} height={height} />,
+    [offlineMap, camera, width, height],
+  );
   const layerProps = { projection, isDark: props.isDark };
   const overlayStyle = [StyleSheet.absoluteFill, shape && styles.dimmed];
 
   return (
     <View style={[styles.scene, { left: -overscan, top: -overscan, width, height }]}>
       <GridLines projection={projection} isDark={props.isDark} />
+      {tiles}
       <View style={overlayStyle}>
         <PathLayer {...layerProps} overlays={overlays} selectedId={selectedId} hasLabels={props.isInteractive} />
       </View>
