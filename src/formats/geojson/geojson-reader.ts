@@ -1,0 +1,62 @@
+import { MAX_NOTES_LENGTH } from "@/data/entities/fields";
+
+import { scaleCheckpoint, type ProgressCheckpoint } from "../import/progress-checkpoint";
+import { createRefusal } from "../import/refusal";
+import type { SourceDocument, SourceFeature, SourceProperty } from "../import/source-feature";
+import { readGeoJsonGeometries } from "./geojson-geometry-reader";
+import { readJson } from "./json-reader";
+import { isJsonObject, toJsonArray, toJsonObject, toJsonText, type JsonObject } from "./json-values";
+
+// WGS 84, and ETRS89 and NAD83, which differ from it by less than a phone's accuracy.
+const GEOGRAPHIC_CRS_PATTERN = /(?:CRS:?84|\b4326|\b4979|\b4258|\b4269)$/i;
+
+/** Files from before RFC 7946 may name another coordinate system. */
+function assertGeographicCrs({ crs }: JsonObject): void {
+  const { name, code, href } = toJsonObject(toJsonObject(crs).properties);
+  const crsName = toJsonText(name ?? code ?? href ?? crs);
+  if (crsName !== "" && !GEOGRAPHIC_CRS_PATTERN.test(crsName)) {
+    throw createRefusal("otherCoordinateSystem", { name: crsName.slice(0, 100) });
+  }
+}
+
+function formatValue(value: unknown): string {
+  if (!Array.isArray(value)) return isJsonObject(value) ? JSON.stringify(value) : toJsonText(value);
+  return value.slice(0, MAX_NOTES_LENGTH).map(formatValue).join("; ");
+}
+
+async function readFeature(value: unknown, checkpoint: ProgressCheckpoint): Promise<SourceFeature> {
+  const feature = toJsonObject(value);
+  const isBareGeometry = "coordinates" in feature || "geometries" in feature;
+  const sourceProperties = toJsonObject(feature.properties);
+  assertGeographicCrs(feature);
+  const properties = Object.keys(sourceProperties)
+    .filter((name) => name !== "coordinateProperties" && name !== "coordTimes")
+    .map((name): SourceProperty => [name, formatValue(sourceProperties[name])]);
+  if (!("id" in sourceProperties)) properties.push(["id", toJsonText(feature.id)]);
+  const geometries = await readGeoJsonGeometries(
+    isBareGeometry ? feature : feature.geometry,
+    sourceProperties,
+    checkpoint,
+  );
+  return { geometries, properties, links: [] };
+}
+
+/** Reads a feature collection, an array of features, one feature or one geometry. */
+export async function readGeoJson(text: string, checkpoint: ProgressCheckpoint): Promise<SourceDocument> {
+  const json = await readJson(text, scaleCheckpoint(checkpoint, 0, 0.7));
+  const root = toJsonObject(json);
+  assertGeographicCrs(root);
+  const members = "features" in root ? toJsonArray(root.features) : Array.isArray(json) ? toJsonArray(json) : [root];
+  if (members.length > 0 && !members.some((member) => isJsonObject(member) && "type" in member)) {
+    throw createRefusal("unsupportedFormat");
+  }
+
+  const features: SourceFeature[] = [];
+  const featureCheckpoint = scaleCheckpoint(checkpoint, 0.7, 1);
+  for (const member of members) {
+    features.push(await readFeature(member, checkpoint));
+    await featureCheckpoint(features.length / members.length);
+  }
+  const description = toJsonText(toJsonObject(root.expedition).description ?? root.description);
+  return { name: toJsonText(root.name), description, isUtcByDefault: false, features };
+}

@@ -1,0 +1,92 @@
+import { normaliseName } from "./normalise-name";
+
+/** The property names that fill each field, after `normaliseName` and in order of preference. */
+const FIELD_NAMES = {
+  recordType: ["recordtype"],
+  title: [
+    "name",
+    "title",
+    "label",
+    "nombre",
+    "nom",
+    "waypoint",
+    "sitename",
+    "site",
+    "plotname",
+    "plot",
+    "locationname",
+  ],
+  notes: ["notes", "note", "description", "desc", "comments", "comment", "cmt", "remarks", "occurrenceremarks"],
+  category: ["category", "kind", "type"],
+  dateTime: [
+    "observedat",
+    "datetime",
+    "timestamp",
+    "when",
+    "startedat",
+    "begin",
+    "eventdate",
+    "date",
+    "observationdate",
+    "observedon",
+    "surveydate",
+    "createdat",
+    "created",
+  ],
+  time: ["time", "eventtime", "timeofday"],
+  endedAt: ["endedat"],
+  updatedAt: ["updatedat"],
+  utcOffsetMin: ["utcoffsetmin"],
+  accuracyM: ["accuracym", "accuracy", "acc", "horizontalaccuracy", "coordinateuncertaintyinmeters"],
+  speciesName: ["speciesname", "scientificname", "species", "taxon"],
+  speciesCommonName: ["speciescommonname", "commonname", "vernacularname"],
+  speciesTsn: ["speciestsn", "tsn"],
+  count: ["count", "individualcount"],
+  severity: ["severity"],
+  colour: ["colour", "color", "fill", "stroke"],
+  media: ["media", "attachments", "attachment", "photos", "photo", "image", "audio", "associatedmedia"],
+};
+
+/** In the app's own exports, these repeat another field or describe the stored record. */
+const REDUNDANT_EXPORT_NAMES = new Set(
+  "id expeditionid title description type time when begin end localtime lat lon geometrytype areaha lengthm distancem state folder".split(
+    " ",
+  ),
+);
+
+const MAX_CACHED_NAME_COUNT = 1000;
+
+export type FieldName = keyof typeof FIELD_NAMES;
+
+export interface PropertyRole {
+  field: FieldName | null;
+  /** Lower is preferred. */
+  rank: number;
+  isRedundantInExport: boolean;
+}
+
+// Object.keys loses the key type.
+const FIELDS = Object.keys(FIELD_NAMES) as FieldName[];
+const rolesByName = new Map<string, PropertyRole>();
+
+function findPropertyRole(propertyName: string): PropertyRole {
+  // Form tools number their attachment columns.
+  const name = normaliseName(propertyName).replace(/^(attachment|photo|image)\d+$/, "$1");
+  const field = FIELDS.find((candidate) => FIELD_NAMES[candidate].includes(name)) ?? null;
+  return {
+    field,
+    rank: field ? FIELD_NAMES[field].indexOf(name) : 0,
+    isRedundantInExport: REDUNDANT_EXPORT_NAMES.has(name),
+  };
+}
+
+/** Cached, because every feature of a file repeats the same names. */
+export function getPropertyRole(propertyName: string): PropertyRole {
+  let role = rolesByName.get(propertyName);
+  if (!role) {
+    if (rolesByName.size >= MAX_CACHED_NAME_COUNT) rolesByName.clear();
+    role = findPropertyRole(propertyName);
+    rolesByName.set(propertyName, role);
+  }
+  return role;
+}

@@ -1,0 +1,55 @@
+export interface XmlElement {
+  /** Without its namespace prefix: real files often omit or misspell the declarations. */
+  name: string;
+  /** The unparsed attributes of the start tag; read them with `getAttribute`. */
+  attributeText: string;
+  /** The element's own text, with entities decoded. */
+  text: string;
+  children: XmlElement[];
+}
+
+const ENTITY_PATTERN = /&(?:#x([\da-f]{1,6})|#(\d{1,7})|([a-z]{2,6}));/gi;
+const ATTRIBUTE_PATTERN = /([^\s=]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s"']+)))?/g;
+const MAX_CODE_POINT = 0x10ffff;
+
+// XML's five, and the HTML ones that descriptions use most.
+const NAMED_ENTITIES = new Map(
+  Object.entries({ amp: "&", lt: "<", gt: ">", quot: '"', apos: "'", nbsp: " ", deg: "°", ndash: "–", mdash: "—" }),
+);
+
+/** Leaves an unknown entity and a bare ampersand as they are. */
+export function decodeEntities(text: string): string {
+  if (!text.includes("&")) return text;
+  return text.replace(ENTITY_PATTERN, (entity, hexadecimal?: string, decimal?: string, name?: string) => {
+    if (name) return NAMED_ENTITIES.get(name) ?? entity;
+    const codePoint = hexadecimal ? parseInt(hexadecimal, 16) : Number(decimal);
+    return codePoint > 0 && codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : entity;
+  });
+}
+
+/** Returns an empty string for a missing attribute. */
+export function getAttribute({ attributeText }: XmlElement, name: string): string {
+  ATTRIBUTE_PATTERN.lastIndex = 0;
+  for (let match; (match = ATTRIBUTE_PATTERN.exec(attributeText));) {
+    if (match[1] === name) return decodeEntities(match[2] ?? match[3] ?? match[4] ?? "");
+  }
+  return "";
+}
+
+export function findChild(element: XmlElement | undefined, name: string): XmlElement | undefined {
+  return element?.children.find((child) => child.name === name);
+}
+
+export function filterChildren(element: XmlElement, name: string): XmlElement[] {
+  return element.children.filter((child) => child.name === name);
+}
+
+/** Returns an empty string for a missing child. */
+export function getChildText(element: XmlElement | undefined, name: string): string {
+  return findChild(element, name)?.text.trim() ?? "";
+}
+
+/** The elements without children at or below `element`, in document order. */
+export function listLeaves(element: XmlElement): XmlElement[] {
+  return element.children.length === 0 ? [element] : element.children.flatMap(listLeaves);
+}

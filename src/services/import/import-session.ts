@@ -1,0 +1,59 @@
+import type { Media } from "@/data/entities/media";
+import type { ImportIssue } from "@/data/import-issue";
+import type { RangeReader } from "@/data/services/file-store";
+import { insertMedia } from "@/database/repositories/media-repository";
+import type { WorkCheckpoint } from "@/formats/import/progress-checkpoint";
+import type { ZipEntry } from "@/formats/zip/zip-directory-reader";
+import { DamagedEntryError, streamZipEntry } from "@/formats/zip/zip-entry-reader";
+
+import type { StorageContext } from "../storage-context";
+import { MEDIA_BYTES_PER_WORK_UNIT } from "./import-progress";
+
+/** One attempt at writing a file's content into a hidden expedition. */
+export interface ImportSession extends StorageContext {
+  expeditionId: string;
+  reader: RangeReader;
+  checkpoint: WorkCheckpoint;
+  /** Every file that the attempt created, so that a failure can delete them. */
+  createdPaths: string[];
+  damagedMedia: ImportIssue[];
+}
+
+async function extractEntry(
+  { fileStore, reader, checkpoint }: ImportSession,
+  entry: ZipEntry,
+  path: string,
+): Promise<void> {
+  const writer = await fileStore.openWriter(path);
+  try {
+    await streamZipEntry(
+      reader,
+      entry,
+    )(async (bytes) => {
+      await writer.write(bytes);
+      await checkpoint(bytes.length / MEDIA_BYTES_PER_WORK_UNIT);
+    });
+  } finally {
+    await writer.close();
+  }
+}
+
+/** Copies `entry` to `media.fileUri`, which must not exist, and then inserts the row. A damaged entry is skipped and listed. */
+export async function storeMedia(
+  session: ImportSession,
+  media: Media,
+  entry: ZipEntry,
+  ownerName: string,
+): Promise<void> {
+  session.createdPaths.push(media.fileUri);
+  try {
+    await extractEntry(session, entry, media.fileUri);
+  } catch (error) {
+    if (!(error instanceof DamagedEntryError)) throw error;
+    await session.fileStore.delete(media.fileUri);
+    session.damagedMedia.push({ reason: "mediaDamaged", item: { name: ownerName }, detail: entry.name });
+    return;
+  }
+  await insertMedia(session.database, [media]);
+  await session.checkpoint();
+}
