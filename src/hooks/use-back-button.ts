@@ -1,12 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled` and the screen is focused, Android's back button calls `onPress` instead of navigating. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   useFocusEffect(
     useCallback(() => {
-      if (!isEnabled) return;
+      if (!isEnabled || Platform.OS !== "android") return;
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         onPress();
         return true;
