@@ -11,10 +11,16 @@ interface Options {
   getDraft: () => Draft | null;
 }
 
+/** Compares by identity: a change replaces `fields` or `attachments` instead of mutating it. */
+function hasSameContent(draft: Draft, otherDraft: Draft | null): boolean {
+  return otherDraft !== null && draft.fields === otherDraft.fields && draft.attachments === otherDraft.attachments;
+}
+
 /** Keeps the draft row of one form current. Changes made during a write are merged into one further write. */
 export class DraftWriter {
   readonly hasFailed = new ObservableValue(false);
   private isStored: boolean;
+  private writtenDraft: Draft | null = null;
   private isWriteQueued = false;
   private queue = Promise.resolve();
 
@@ -38,8 +44,9 @@ export class DraftWriter {
     this.isWriteQueued = false;
     const draft = this.options.getDraft();
     try {
-      if (draft) await upsertDraft(this.database, draft);
-      else if (this.isStored) await deleteDraft(this.database, this.options.recordId);
+      if (draft && !hasSameContent(draft, this.writtenDraft)) await upsertDraft(this.database, draft);
+      if (!draft && this.isStored) await deleteDraft(this.database, this.options.recordId);
+      this.writtenDraft = draft;
       this.isStored = draft !== null;
       this.hasFailed.set(false);
     } catch (error) {
