@@ -1,8 +1,7 @@
-import { CompiledQuery } from "kysely";
-
-import type { TrackPoint } from "@/data/entities/trail";
+import { trailSegmentSchema, type TrackPoint, type TrailSegment } from "@/data/entities/trail";
 import type { PointRange, PointTemplate, PointValue } from "@/data/point-template";
 
+import { executeSql } from "../execute-sql";
 import type { Database } from "../schema";
 
 function formatColumn(column: string, pattern: string): string {
@@ -33,37 +32,42 @@ function listRangeParameters({ trailId, segment, firstPointIndex, lastPointIndex
   return [trailId, segment, firstPointIndex, lastPointIndex];
 }
 
+// A late fix renumbers the points after it, which changes the times in a range but not always their number.
+const CHECKSUM_EXPRESSION = "sum(coalesce(recordedAt, 1))";
+
 export interface FormattedPoints {
   text: string;
-  pointCount: number;
+  checksum: number;
 }
 
-/** Applies `template` to each point of `range` inside SQLite, so that one string crosses to JavaScript instead of rows. */
+/**
+ * Applies `template` to each point of `range` inside SQLite, so that one string crosses to JavaScript instead of rows.
+ * Returns null when the range has no points.
+ */
 export async function formatPointRange(
   database: Database,
   range: PointRange,
   { parts, separator }: PointTemplate,
-): Promise<FormattedPoints> {
+): Promise<FormattedPoints | null> {
   const expressions = parts.map((part) =>
     typeof part === "string" ? "?" : `coalesce(? || ${VALUE_EXPRESSIONS[part.value]} || ?, ?)`,
   );
   const texts = parts.flatMap((part) =>
     typeof part === "string" ? [part] : [part.prefix ?? "", part.suffix ?? "", part.nullText ?? ""],
   );
-  const { rows } = await database.executeQuery<FormattedPoints>(
-    CompiledQuery.raw(
-      `SELECT group_concat(concat(${expressions.join(", ")}), ? ORDER BY pointIndex) AS text, count(*) AS pointCount
-       FROM trackPoint WHERE ${RANGE_CONDITION} GROUP BY trailId, segment`,
-      [...texts, separator, ...listRangeParameters(range)],
-    ),
+  const [row] = await executeSql<FormattedPoints>(
+    database,
+    `SELECT group_concat(concat(${expressions.join(", ")}), ? ORDER BY pointIndex) AS text,
+       ${CHECKSUM_EXPRESSION} AS checksum
+     FROM trackPoint WHERE ${RANGE_CONDITION} HAVING count(*) > 0`,
+    [...texts, separator, ...listRangeParameters(range)],
   );
-  return rows[0] ?? { text: "", pointCount: 0 };
+  return row ?? null;
 }
 
-export interface PointRangeSummary {
-  firstPointIndex: number;
-  lastPointIndex: number;
+export interface PointRangeSummary extends PointRange {
   pointCount: number;
+  checksum: number;
   altitudeCount: number;
   minLon: number;
   maxLon: number;
@@ -75,26 +79,46 @@ export async function summarisePointRange(
   range: PointRange,
   maxPointCount: number,
 ): Promise<PointRangeSummary | null> {
-  const { rows } = await database.executeQuery<PointRangeSummary>(
-    CompiledQuery.raw(
-      `SELECT min(pointIndex) AS firstPointIndex, max(pointIndex) AS lastPointIndex, count(*) AS pointCount,
-         count(altitudeM) AS altitudeCount, min(lon) AS minLon, max(lon) AS maxLon
-       FROM (SELECT pointIndex, altitudeM, lon FROM trackPoint WHERE ${RANGE_CONDITION} ORDER BY pointIndex LIMIT ?)
-       HAVING count(*) > 0`,
-      [...listRangeParameters(range), maxPointCount],
-    ),
+  const [row] = await executeSql<Omit<PointRangeSummary, "trailId" | "segment">>(
+    database,
+    `SELECT min(pointIndex) AS firstPointIndex, max(pointIndex) AS lastPointIndex, count(*) AS pointCount,
+       ${CHECKSUM_EXPRESSION} AS checksum, count(altitudeM) AS altitudeCount, min(lon) AS minLon, max(lon) AS maxLon
+     FROM (
+       SELECT pointIndex, lon, altitudeM, recordedAt FROM trackPoint WHERE ${RANGE_CONDITION} ORDER BY pointIndex LIMIT ?
+     ) HAVING count(*) > 0`,
+    [...listRangeParameters(range), maxPointCount],
   );
-  return rows[0] ?? null;
+  return row ? { ...row, trailId: range.trailId, segment: range.segment } : null;
 }
 
-export type IndexedPosition = Pick<TrackPoint, "pointIndex" | "lat" | "lon">;
-
-export async function listRangePositions(database: Database, range: PointRange): Promise<IndexedPosition[]> {
-  const { rows } = await database.executeQuery<IndexedPosition>(
-    CompiledQuery.raw(
-      `SELECT pointIndex, lat, lon FROM trackPoint WHERE ${RANGE_CONDITION} ORDER BY pointIndex`,
-      listRangeParameters(range),
-    ),
+export function listRangePositions(database: Database, range: PointRange) {
+  return executeSql<Pick<TrackPoint, "pointIndex" | "lat" | "lon">>(
+    database,
+    `SELECT pointIndex, lat, lon FROM trackPoint WHERE ${RANGE_CONDITION} ORDER BY pointIndex`,
+    listRangeParameters(range),
   );
-  return rows;
+}
+
+export interface SegmentExtent extends TrailSegment {
+  /** Null when the segment has no points. */
+  lastPointIndex: number | null;
+  /** The checksum of a range that holds only the last point. */
+  lastPointChecksum: number | null;
+}
+
+export function listSegmentExtents(database: Database, trailIds: readonly string[]): Promise<SegmentExtent[]> {
+  return executeSql<SegmentExtent>(
+    database,
+    `SELECT *, (
+       SELECT ${CHECKSUM_EXPRESSION} FROM trackPoint
+       WHERE trailId = extent.trailId AND segment = extent.segment AND pointIndex = extent.lastPointIndex
+     ) AS lastPointChecksum
+     FROM (
+       SELECT ${trailSegmentSchema.keyof().options.join(", ")}, (
+         SELECT max(pointIndex) FROM trackPoint WHERE trailId = trailSegment.trailId AND segment = trailSegment.segment
+       ) AS lastPointIndex
+       FROM trailSegment WHERE trailId IN (SELECT value FROM json_each(?))
+     ) AS extent ORDER BY trailId, segment`,
+    [JSON.stringify(trailIds)],
+  );
 }

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { Log } from "@/data/entities/log";
 import type { Media } from "@/data/entities/media";
-import { trailSegmentSchema, type Trail, type TrailSegment } from "@/data/entities/trail";
+import type { Trail } from "@/data/entities/trail";
 import type { RecordSelection, RecordType } from "@/data/record-selection";
 
 import type { Database } from "../schema";
@@ -64,29 +64,6 @@ export function listTrailsByIds(database: Database, trailIds: readonly string[])
     .where("id", "in", selectIds(trailIds))
     .orderBy(TIME_COLUMNS.trail)
     .orderBy("id")
-    .execute();
-}
-
-export interface SegmentExtent extends TrailSegment {
-  /** Null when the segment has no points. */
-  lastPointIndex: number | null;
-}
-
-export function listSegmentExtents(database: Database, trailIds: readonly string[]): Promise<SegmentExtent[]> {
-  return database
-    .selectFrom("trailSegment")
-    .select(trailSegmentSchema.keyof().options)
-    .select((builder) =>
-      builder
-        .selectFrom("trackPoint")
-        .select(({ fn }) => fn.max("pointIndex").as("lastPointIndex"))
-        .whereRef("trackPoint.trailId", "=", "trailSegment.trailId")
-        .whereRef("trackPoint.segment", "=", "trailSegment.segment")
-        .as("lastPointIndex"),
-    )
-    .where("trailId", "in", selectIds(trailIds))
-    .orderBy("trailId")
-    .orderBy("segment")
     .execute();
 }
 

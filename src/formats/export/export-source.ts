@@ -9,6 +9,8 @@ import type { AntimeridianCrossing } from "@/utils/geo/antimeridian";
 /** A range that is small enough to format in one step, and that does not cross the antimeridian. */
 export interface PointPage extends PointRange {
   pointCount: number;
+  /** Changes when the points of the range do. */
+  checksum: number;
   /** The crossing between the previous page and this one. */
   crossing: AntimeridianCrossing | null;
 }

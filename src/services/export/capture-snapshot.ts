@@ -3,13 +3,12 @@ import type { ExportFormat } from "@/data/export-format";
 import type { RecordSelection } from "@/data/record-selection";
 import { UserFacingError } from "@/data/user-facing-error";
 import { getExpedition } from "@/database/repositories/expedition-repository";
-import { formatPointRange } from "@/database/repositories/export-point-repository";
+import { formatPointRange, listSegmentExtents } from "@/database/repositories/export-point-repository";
 import {
   getLongTextByteSize,
   listExpeditionRecordIds,
   listLogsByIds,
   listMediaByOwnerIds,
-  listSegmentExtents,
   listTrailsByIds,
   listZoneColours,
   listZoneRowsByIds,
@@ -23,7 +22,7 @@ import { chunkArray } from "@/utils/chunk-array";
 import type { StorageContext } from "../storage-context";
 import { findScopeProblem, limitScopeToFormat, resolveScope } from "./export-scope";
 import { planPointPages } from "./plan-point-pages";
-import { assertRowCount } from "./stale-snapshot-error";
+import { assertUnchanged } from "./stale-snapshot-error";
 
 const RECORD_PAGE_LENGTH = 250;
 // A zone can have 5,000 vertices.
@@ -71,28 +70,28 @@ function createPageReaders(database: Database, ids: RecordSelection) {
     async forEachLog(visit) {
       for (const pageIds of chunkArray(ids.log, RECORD_PAGE_LENGTH)) {
         const logs = await listLogsByIds(database, pageIds);
-        assertRowCount("log", logs.length, pageIds.length);
+        assertUnchanged("log count", logs.length, pageIds.length);
         for (const log of logs) await visit(log);
       }
     },
     async forEachZone(visit) {
       for (const pageIds of chunkArray(ids.zone, ZONE_PAGE_LENGTH)) {
         const rows = await listZoneRowsByIds(database, pageIds);
-        assertRowCount("zone", rows.length, pageIds.length);
+        assertUnchanged("zone count", rows.length, pageIds.length);
         for (const row of rows) await visit(parseZoneRow(row));
       }
     },
     async formatPoints(page, template) {
-      const { text, pointCount } = await formatPointRange(database, page, template);
-      assertRowCount("trackPoint", pointCount, page.pointCount);
-      return text;
+      const points = await formatPointRange(database, page, template);
+      assertUnchanged("page checksum", points?.checksum, page.checksum);
+      return points?.text ?? "";
     },
   } satisfies Partial<ExportSource>;
 }
 
 /**
  * Fixes which records, points and media an export holds, so that all its files agree while recording continues. Rows
- * that are added later are left out. A read throws `StaleSnapshotError` when a captured row is gone.
+ * that are added later are left out. A read throws `StaleSnapshotError` when a captured row is gone or a late fix has rewritten points.
  */
 export async function captureSnapshot(
   { database, clock }: StorageContext,
