@@ -6,6 +6,7 @@ import { importing } from "./importing";
 import { log } from "./log";
 import { map } from "./map";
 import { media } from "./media";
+import { notification } from "./notification";
 import { offlineMap } from "./offline-map";
 import { position } from "./position";
 import { recording } from "./recording";
@@ -25,6 +26,7 @@ export const en = {
   log,
   map,
   media,
+  notification,
   offlineMap,
   position,
   recording,

@@ -1,0 +1,61 @@
+import { ImageManipulator, SaveFormat, type ImageResult } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+
+import type { PhotoPicker, PickedPhoto } from "@/data/services/photo-picker";
+
+import { deleteFileIfPresent, moveToTemporaryDirectory } from "../document-paths";
+
+const JPEG_QUALITY = 0.9;
+
+// Quality 1 makes the picker copy the original, so that a photo is compressed only once, by encodeJpeg.
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"], quality: 1 };
+
+/** The picker can return HEIC, even in a file named .jpeg. Re-encoding also rotates the pixels upright and drops EXIF. */
+async function encodeJpeg(sourceUri: string): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  try {
+    const image = await context.renderAsync();
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }).finally(() => image.release());
+  } finally {
+    context.release();
+  }
+}
+
+async function storePhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedPhoto[]> {
+  const photos: PickedPhoto[] = [];
+  // One at a time: a decoded 50-megapixel photo takes 200 MB.
+  for (const asset of assets) {
+    const { uri, width, height } = await encodeJpeg(asset.uri);
+    photos.push({ path: await moveToTemporaryDirectory(uri, "jpg"), width, height });
+    deleteFileIfPresent(asset.uri);
+  }
+  return photos;
+}
+
+export const devicePhotoPicker: PhotoPicker = {
+  async requestPermission(source) {
+    // The system's photo picker runs outside the app and needs no permission.
+    return source === "gallery" ? "granted" : (await ImagePicker.requestCameraPermissionsAsync()).status;
+  },
+
+  async pickPhotos(source, maxCount) {
+    // A selectionLimit of 0 would mean no limit.
+    if (maxCount < 1) throw new RangeError(`maxCount must be at least 1, received ${maxCount}`);
+    const { assets } =
+      source === "camera"
+        ? await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
+        : await ImagePicker.launchImageLibraryAsync({
+            ...PICKER_OPTIONS,
+            allowsMultipleSelection: maxCount > 1,
+            selectionLimit: maxCount,
+          });
+    // The file chooser of older Android versions ignores selectionLimit.
+    return storePhotos(assets?.slice(0, maxCount) ?? []);
+  },
+
+  async recoverPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && "code" in result) throw new Error(`getPendingResultAsync returned ${result.code}: ${result.message}`);
+    return storePhotos(result?.assets ?? []);
+  },
+};
