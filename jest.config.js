@@ -24,7 +24,7 @@ const sharedOptions = {
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
-  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev", "<rootDir>/plugins"],
   clearMocks: true,
 };
 
