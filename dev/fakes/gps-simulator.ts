@@ -15,6 +15,8 @@ const GOOD_ACCURACY_M = 5;
 const WEAK_ACCURACY_M = 80;
 const APPROXIMATE_ACCURACY_M = 2000;
 const GROUND_ALTITUDE_M = 552;
+// Long enough for a running trail to start a new segment, so that the way to the track adds no distance.
+const REPLAY_TRAVEL_TIME_MS = 6 * 60_000;
 const POSITION_KEY = "position";
 
 /** One fix of a scripted movement, `delayMs` after the previous one. */
@@ -82,6 +84,7 @@ export class GpsSimulator {
   }
 
   replayTrack(points: TimedPosition[]): Promise<void> {
+    this.clock.advance(REPLAY_TRAVEL_TIME_MS);
     return this.runScript(
       points.map(({ lat, lon, altitudeM, timestamp }, index) => ({
         position: { lat, lon },

@@ -1,4 +1,7 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Asset } from "expo-asset";
+import { useFonts } from "expo-font";
 import { useEffect, useRef, useState } from "react";
 
 import type { PreviewControl, PreviewStatus } from "@dev/preview/preview-control";
@@ -7,11 +10,11 @@ import { DeveloperPanel } from "./developer-panel";
 
 const POLL_INTERVAL_MS = 150;
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves image assets through require
 const ICON_URI = Asset.fromModule(require("@/assets/icons/icon.png") as number).uri;
 
 /** The app in a phone-sized frame, which gives it a window of its own for dialogs and dimensions, and the panel. */
 export function Workbench() {
+  useFonts({ Inter_400Regular, Inter_600SemiBold });
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [appUrl] = useState(location.href);
   const [phone, setPhone] = useState<{ control: PreviewControl; status: PreviewStatus } | null>(null);
@@ -27,7 +30,9 @@ export function Workbench() {
 
   return (
     <main className="workbench">
-      <iframe ref={frameRef} title="Fieldfare" src={appUrl} />
+      <div className="bezel">
+        <iframe ref={frameRef} title="Fieldfare" src={appUrl} />
+      </div>
       <aside aria-label="Developer panel">
         <header>
           <img src={ICON_URI} alt="" />

@@ -17,22 +17,22 @@ export interface PreviewStatus {
 
 /** What the developer panel and the end-to-end tests can do to the simulated phone. */
 export interface PreviewControl {
-  getStatus(): PreviewStatus;
-  setOptions(changes: Partial<PreviewOptions>): void;
+  getStatus: () => PreviewStatus;
+  setOptions: (changes: Partial<PreviewOptions>) => void;
   /** Erases all stored data, and reloads with `dataset`. */
-  resetData(dataset: DatasetName): void;
+  resetData: (dataset: DatasetName) => void;
   /** Moves in a straight line at walking speed, with one fix a second on the app's clock and no real delay. */
-  walk(distanceM: number, bearingDeg?: number): Promise<void>;
+  walk: (distanceM: number, bearingDeg?: number) => Promise<void>;
   /** Stays in place for `durationS`, with one fix a second on the app's clock and no real delay. */
-  stand(durationS: number): Promise<void>;
+  stand: (durationS: number) => Promise<void>;
   /** Jumps to `position` and delivers one fix. */
-  moveTo(position: Position): Promise<void>;
+  moveTo: (position: Position) => Promise<void>;
   /** Delivers the track points of a GPX document, shifted to the present, with no real delay. */
-  replayGpx(gpxText: string): Promise<void>;
+  replayGpx: (gpxText: string) => Promise<void>;
   /** Advances the app's clock without delivering a fix. */
-  advanceClock(durationS: number): void;
-  listFiles(directoryPath: string): Promise<FileInfo[]>;
-  queryDatabase(sql: string, parameters?: SqlValue[]): Promise<Record<string, unknown>[]>;
+  advanceClock: (durationS: number) => void;
+  listFiles: (directoryPath: string) => Promise<FileInfo[]>;
+  queryDatabase: (sql: string, parameters?: SqlValue[]) => Promise<Record<string, unknown>[]>;
 }
 
 declare global {

@@ -17,7 +17,7 @@
   background: var(--ground);
   color: var(--text);
   font:
-    13px/1.4 Inter,
+    13px/1.35 Inter_400Regular,
     system-ui,
     sans-serif;
 
@@ -32,22 +32,32 @@
     --container: #23453a;
   }
 
-  iframe {
+  .bezel {
+    /* A short screen has no notch, and so nearly square corners. */
+    --screen-radius: clamp(12px, 100vh - 716px, 42px);
+
     flex: none;
-    width: 390px;
-    height: min(844px, 100vh - 48px);
-    border: 10px solid #0a0d0c;
-    border-radius: min(52px, max(24px, 100vh - 700px));
-    background: #f1f3ef;
+    padding: 10px;
+    border-radius: calc(var(--screen-radius) + 10px);
+    background: #0a0d0c;
     box-shadow:
       0 0 0 1.5px #4f5b55,
       0 24px 60px rgb(0 0 0 / 30%);
   }
 
+  iframe {
+    display: block;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border: 0;
+    background: #f1f3ef;
+    clip-path: inset(0 round var(--screen-radius));
+  }
+
   aside {
     display: grid;
     gap: 8px;
-    width: 580px;
+    width: 620px;
     max-height: calc(100vh - 28px);
     overflow-y: auto;
   }
@@ -70,6 +80,12 @@
     margin: 0;
   }
 
+  h1,
+  h2 {
+    font-family: Inter_600SemiBold, system-ui;
+    font-weight: 400;
+  }
+
   h1 {
     font-size: 20px;
   }
@@ -85,8 +101,9 @@
   h2 span,
   .label {
     color: var(--muted);
-    font-size: 13px;
-    font-weight: 400;
+    font:
+      13px/1.35 Inter_400Regular,
+      system-ui;
     font-variant-numeric: tabular-nums;
   }
 
@@ -148,7 +165,7 @@
     padding: 7px 6px;
     background: var(--container);
     color: var(--primary);
-    font-weight: 600;
+    font-family: Inter_600SemiBold, system-ui;
   }
 
   .actions:disabled {

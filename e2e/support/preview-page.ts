@@ -122,7 +122,7 @@ export class PreviewPage {
         const method = window.previewControl[call.methodName] as (...values: unknown[]) => ControlResult<Name>;
         return method(...call.parameters);
       },
-      { methodName: methodName as keyof PreviewControl, parameters: parameters as unknown[] },
+      { methodName, parameters },
     );
   }
 }
