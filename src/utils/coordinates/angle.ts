@@ -35,8 +35,14 @@ export function normalizeSymbols(text: string): string {
     .trim();
 }
 
+/** Returns null unless `text` is one angle, with at most one hemisphere and a fraction only in its last component. */
 function matchAngle(text: string) {
-  return ANGLE_PATTERN.exec(normalizeSymbols(text).replace(/,/g, "."));
+  const match = ANGLE_PATTERN.exec(normalizeSymbols(text).replace(/,/g, "."));
+  if (!match) return null;
+  const [, prefix, sign = "", degrees, minutes, seconds, suffix] = match;
+  const components = [degrees, minutes, seconds].filter((component) => component !== undefined);
+  const hasInnerFraction = components.slice(0, -1).some((component) => component.includes("."));
+  return hasInnerFraction || (prefix && suffix) ? null : { sign, components, hemisphere: prefix ?? suffix ?? "" };
 }
 
 /** Whether `text` has the form of one angle, whatever its range. */
@@ -46,13 +52,9 @@ export function isSingleAngle(text: string): boolean {
 
 /** Reads decimal degrees or degrees, minutes and seconds. Throws `UserFacingError` with the cause of a refusal. */
 export function parseAngle(text: string, axis: Axis): number {
-  const [, prefix, sign = "", degrees, minutes, seconds, suffix] = matchAngle(text) ?? [];
-  const components = [degrees, minutes, seconds].filter((component) => component !== undefined);
-  const hasInnerFraction = components.slice(0, -1).some((component) => component.includes("."));
-  if (components.length === 0 || hasInnerFraction || (prefix && suffix)) {
-    throw new UserFacingError(i18n.t("position.problem.unreadableAngle"));
-  }
-  const hemisphere = prefix ?? suffix ?? "";
+  const angle = matchAngle(text);
+  if (!angle) throw new UserFacingError(i18n.t("position.problem.unreadableAngle"));
+  const { sign, components, hemisphere } = angle;
   if (sign && hemisphere) throw new UserFacingError(i18n.t("position.problem.signAndHemisphere"));
   if (components.slice(1).some((component) => Number(component) >= 60)) {
     throw new UserFacingError(i18n.t("position.problem.sexagesimalRange"));

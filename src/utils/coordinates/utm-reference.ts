@@ -35,15 +35,17 @@ export function formatUtm(position: Position): string {
 }
 
 function unproject(zone: number, eastingM: number, northingM: number, isNorthern: boolean): Position {
-  const invert = (x: number, y: number) => toLatLon(x, y, REFERENCE_ZONE, undefined, isNorthern, false);
-  let estimate = invert(eastingM, northingM);
-  // toLatLon is off by up to 1 m at the edge of a zone. fromLatLon is exact to 1 mm, so its residual corrects that.
-  if (isInGrid(estimate.latitude) && estimate.latitude >= 0 === isNorthern) {
+  // The southern hemisphere mirrors the northern one.
+  const equatorDistanceM = isNorthern ? northingM : MAX_NORTHING_M - northingM;
+  const invert = (x: number, y: number) => toLatLon(x, y, REFERENCE_ZONE, undefined, true, false);
+  let estimate = invert(eastingM, equatorDistanceM);
+  // toLatLon is off by up to 0.8 m at the edge of a zone. fromLatLon is exact to 1 mm, so its residual corrects that.
+  if (estimate.latitude >= 0 && isInGrid(estimate.latitude)) {
     const { easting, northing } = fromLatLon(estimate.latitude, estimate.longitude, REFERENCE_ZONE);
-    estimate = invert(2 * eastingM - easting, 2 * northingM - northing);
+    estimate = invert(2 * eastingM - easting, 2 * equatorDistanceM - northing);
   }
   const lon = estimate.longitude + (zone - REFERENCE_ZONE) * ZONE_WIDTH_DEG;
-  return { lat: estimate.latitude, lon: unwrapLongitude(lon, 0) };
+  return { lat: isNorthern ? estimate.latitude : -estimate.latitude, lon: unwrapLongitude(lon, 0) };
 }
 
 export function isUtmReference(text: string): boolean {
