@@ -54,7 +54,8 @@ export function ExpeditionMap({ expedition, content, insets, selectedId, onSelec
     <>
       <InteractiveMap
         map={map}
-        title={expedition.name}
+        title={map.isRecording ? undefined : expedition.name}
+        hint={map.bounds || map.isRecording ? undefined : t("map.emptyHint")}
         selectedId={selectedId}
         guideLine={map.guideLine}
         onPress={handlePress}

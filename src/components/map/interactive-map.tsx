@@ -13,6 +13,7 @@ import { MapButton } from "./map-button";
 import { MapCanvas, type MapCanvasProps } from "./map-canvas";
 import { MapChip } from "./map-chip";
 import { SCALE_BAR_HEIGHT, ScaleBar } from "./scale-bar";
+import { StatusBarScrim } from "./status-bar-scrim";
 
 // With less height between the panels, the buttons form a row and the title gives way.
 const MIN_COLUMN_HEIGHT = 4 * (MIN_TOUCH_SIZE + SPACING.sm);
@@ -25,6 +26,8 @@ type CanvasProps = Pick<
 interface Props extends CanvasProps {
   map: InteractiveMapState;
   title?: string;
+  /** What to do next on an empty map. */
+  hint?: string;
   /** Added after the layer and position buttons. */
   extraButton?: ReactNode;
   /** Opens the list of offline maps. Omit it where leaving the screen would interrupt the user's work. */
@@ -32,7 +35,7 @@ interface Props extends CanvasProps {
 }
 
 /** A map that fills its parent, with its floating controls between `map.insets`. */
-export function InteractiveMap({ map, title, extraButton, onManageOfflineMaps, ...canvasProps }: Props) {
+export function InteractiveMap({ map, title, hint, extraButton, onManageOfflineMaps, ...canvasProps }: Props) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
@@ -56,6 +59,7 @@ export function InteractiveMap({ map, title, extraButton, onManageOfflineMaps, .
         onCameraChange={onCameraChange}
         onGestureStart={() => setMode("free")}
       />
+      <StatusBarScrim />
       <View style={[styles.footer, { bottom: insets.bottom + SPACING.sm }]}>
         <ScaleBar camera={camera} />
         <MapAttribution />
@@ -64,6 +68,7 @@ export function InteractiveMap({ map, title, extraButton, onManageOfflineMaps, .
         <View style={styles.chips}>
           {title !== undefined && !isCompact && <MapChip isHeading icon="compass" label={title} />}
           <BaseMapChip />
+          {hint !== undefined && !isCompact && <MapChip icon="gesture-tap-hold" label={hint} />}
         </View>
         <View style={[styles.buttons, isCompact && styles.row]}>
           <MapButton icon="layers-outline" label={t("map.layers.title")} onPress={() => setIsLayerSheetOpen(true)} />

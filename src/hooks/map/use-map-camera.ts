@@ -14,7 +14,7 @@ import type { Bounds } from "@/utils/geo/web-mercator";
 
 // In points. The camera rests until the user has moved this far, so that most fixes redraw no overlay.
 const FOLLOW_SLACK = 40;
-const MIN_FOLLOW_ZOOM = 14;
+const MIN_FOLLOW_ZOOM = 16;
 
 /** `fit` keeps the bounds in view, `follow` keeps the user in view, and `free` leaves the camera to gestures. */
 export type CameraMode = "fit" | "follow" | "free";

@@ -4,16 +4,22 @@ function getEdges(points: readonly Point[]): [start: Point, end: Point][] {
   return points.map((end, index) => [points[index - 1] ?? end, end]);
 }
 
+export function getDistanceToEdge(point: Point, start: Point, end: Point): number {
+  const x = point.x - start.x;
+  const y = point.y - start.y;
+  const edgeX = end.x - start.x;
+  const edgeY = end.y - start.y;
+  // NaN for an edge of no length, which the comparisons below turn into 0.
+  const projection = (x * edgeX + y * edgeY) / (edgeX * edgeX + edgeY * edgeY);
+  const fraction = projection > 1 ? 1 : projection > 0 ? projection : 0;
+  const offsetX = x - fraction * edgeX;
+  const offsetY = y - fraction * edgeY;
+  return Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+}
+
 /** Infinity when `line` is empty. */
-export function getDistanceToLine({ x, y }: Point, line: readonly Point[]): number {
-  return getEdges(line).reduce((minDistance, [start, end]) => {
-    const edgeX = end.x - start.x;
-    const edgeY = end.y - start.y;
-    const squaredLength = edgeX * edgeX + edgeY * edgeY;
-    const projection = squaredLength === 0 ? 0 : ((x - start.x) * edgeX + (y - start.y) * edgeY) / squaredLength;
-    const fraction = Math.min(1, Math.max(0, projection));
-    return Math.min(minDistance, Math.hypot(start.x + fraction * edgeX - x, start.y + fraction * edgeY - y));
-  }, Infinity);
+export function getDistanceToLine(point: Point, line: readonly Point[]): number {
+  return getEdges(line).reduce((min, [start, end]) => Math.min(min, getDistanceToEdge(point, start, end)), Infinity);
 }
 
 /** Returns the intervals of `x` that are inside the closed `ring` at `y`, from left to right. */

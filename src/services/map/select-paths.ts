@@ -1,61 +1,51 @@
-import simplify from "simplify-js";
-
-import { getWorldSize, type Bounds } from "@/utils/geo/web-mercator";
+import { getWorldSize, type Bounds, type Point } from "@/utils/geo/web-mercator";
 
 import { unwrapBounds } from "./bounds";
 import type { IndexedPath, Path, Vertex } from "./path-index";
 import type { Viewport } from "./viewport";
 
-// Tolerances are in points.
+// In points.
 const MIN_TOLERANCE = 0.5;
-const MAX_INITIAL_TOLERANCE = 4;
-const TOLERANCE_GROWTH = 1.5;
+const MIN_TOLERANCE_GROWTH = 1.25;
+const MAX_TOLERANCE_GROWTH = 3;
 
-/** Returns one bit for each side of `viewport` that `bounds` lies wholly beyond; 0 when they overlap. */
-function getOutcode(bounds: Bounds, viewport: Bounds): number {
-  return (
-    (bounds.maxX < viewport.minX ? 1 : 0) |
-    (bounds.minX > viewport.maxX ? 2 : 0) |
-    (bounds.maxY < viewport.minY ? 4 : 0) |
-    (bounds.minY > viewport.maxY ? 8 : 0)
-  );
+function overlaps(a: Bounds, b: Bounds): boolean {
+  return a.minX <= b.maxX && a.maxX >= b.minX && a.minY <= b.maxY && a.maxY >= b.minY;
+}
+
+/** Returns one bit for each side of `viewport` that the point lies beyond; 0 when it is inside. */
+function getOutcode({ x, y }: Point, viewport: Bounds): number {
+  return (x < viewport.minX ? 1 : x > viewport.maxX ? 2 : 0) | (y < viewport.minY ? 4 : y > viewport.maxY ? 8 : 0);
+}
+
+/** A chunk outside `viewport` contributes only its end. */
+function listVertices({ start, chunks }: IndexedPath<Path>, viewport: Bounds, tolerance: number): Vertex[] {
+  const isSignificant = (vertex: Vertex) => vertex.significance > tolerance;
+  const vertices = [start].filter(isSignificant);
+  for (const { inner, end, bounds } of chunks) {
+    // No inner vertex is more significant than the end.
+    if (!isSignificant(end)) continue;
+    if (overlaps(bounds, viewport)) vertices.push(...inner.filter(isSignificant));
+    vertices.push(end);
+  }
+  return vertices;
 }
 
 /**
- * Replaces each run of chunks beyond one side of `viewport` by a single edge, which is beyond that side too.
- * The path stays in one piece, and a polygon's fill inside the viewport is unchanged.
+ * Drops each vertex that lies beyond the same side of `viewport` as its neighbours. The path stays in one piece, and
+ * neither its line nor its fill changes inside the viewport.
  */
-function cullVertices({ chunks, bounds }: IndexedPath<Path>, viewport: Bounds): Vertex[] {
-  const nearestViewport = unwrapBounds(viewport, bounds);
-  if (getOutcode(bounds, nearestViewport) !== 0) return [];
-  const keptVertices: Vertex[] = [];
-  let runOutcode = 0;
-  for (const { vertices, bounds: chunkBounds } of chunks) {
-    const outcode = getOutcode(chunkBounds, nearestViewport);
-    runOutcode &= outcode;
-    // This removes the shared vertex, which is either added again or lies within the hidden run.
-    keptVertices.pop();
-    if (outcode === 0) keptVertices.push(...vertices);
-    else if (runOutcode !== 0) keptVertices.push(...vertices.slice(-1));
-    else {
-      keptVertices.push(...vertices.slice(0, 1), ...vertices.slice(-1));
-      runOutcode = outcode;
+function cullVertices(vertices: Vertex[], viewport: Bounds): Vertex[] {
+  let previousOutcode = 0;
+  return vertices.filter((vertex, index) => {
+    const outcode = getOutcode(vertex, viewport);
+    const next = vertices[index + 1];
+    if (next && (previousOutcode & outcode) !== 0 && (previousOutcode & outcode & getOutcode(next, viewport)) !== 0) {
+      return false;
     }
-  }
-  return keptVertices;
-}
-
-/** Returns no vertex when the whole path is smaller than `tolerance`. */
-function simplifyVertices(vertices: Vertex[], tolerance: number): Vertex[] {
-  // simplify-js returns the objects that it was given, but its types drop their other properties.
-  const keptVertices = simplify(vertices, tolerance) as Vertex[];
-  const [first, second, third] = keptVertices;
-  if (!first || !second) return [];
-  return third || Math.hypot(second.x - first.x, second.y - first.y) > tolerance ? keptVertices : [];
-}
-
-function countVertices(paths: readonly { vertices: Vertex[] }[]): number {
-  return paths.reduce((sum, { vertices }) => sum + vertices.length, 0);
+    previousOutcode = outcode;
+    return true;
+  });
 }
 
 /** Returns the paths that reach into `viewport`, simplified until they have at most `maxVertexCount` in total. */
@@ -64,20 +54,27 @@ export function selectPaths<Source extends Path>(
   viewport: Viewport,
   maxVertexCount: number,
 ): Source[] {
-  let paths = indexedPaths.map((path) => ({ source: path.source, vertices: cullVertices(path, viewport) }));
-  // A crowded view starts coarser: passes that cannot reach the limit would take most of the time.
-  const crowding = Math.sqrt(countVertices(paths) / maxVertexCount);
-  let tolerance = Math.min(MAX_INITIAL_TOLERANCE, Math.max(1, crowding) * MIN_TOLERANCE) / getWorldSize(viewport.zoom);
-  do {
-    paths = paths.filter(({ vertices }) => vertices.length > 0);
-    for (const path of paths) path.vertices = simplifyVertices(path.vertices, tolerance);
-    tolerance *= TOLERANCE_GROWTH;
-  } while (countVertices(paths) > maxVertexCount);
+  const candidates = indexedPaths
+    .map((path) => ({ path, nearestViewport: unwrapBounds(viewport, path.bounds) }))
+    .filter(({ path, nearestViewport }) => overlaps(path.bounds, nearestViewport));
 
-  return paths
-    .filter(({ vertices }) => vertices.length > 0)
-    .map(({ source, vertices }) => {
-      const openVertices = source.geometryType === "polygon" ? vertices.slice(0, -1) : vertices;
-      return { ...source, coordinates: openVertices.map(({ coordinate }) => coordinate) };
-    });
+  let tolerance = MIN_TOLERANCE / getWorldSize(viewport.zoom);
+  while (true) {
+    const paths = candidates.map(({ path, nearestViewport }) => ({
+      source: path.source,
+      vertices: cullVertices(listVertices(path, nearestViewport, tolerance), nearestViewport),
+    }));
+    const vertexCount = paths.reduce((sum, { vertices }) => sum + vertices.length, 0);
+    if (vertexCount <= maxVertexCount) {
+      return paths
+        .filter(({ vertices }) => vertices.length > 1)
+        .map(({ source, vertices }) => toPath(source, vertices));
+    }
+    tolerance *= Math.min(MAX_TOLERANCE_GROWTH, MIN_TOLERANCE_GROWTH * (vertexCount / maxVertexCount));
+  }
+}
+
+function toPath<Source extends Path>(source: Source, vertices: Vertex[]): Source {
+  const openVertices = source.geometryType === "polygon" ? vertices.slice(0, -1) : vertices;
+  return { ...source, coordinates: openVertices.map(({ coordinate }) => coordinate) };
 }

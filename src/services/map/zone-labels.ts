@@ -5,7 +5,7 @@ import { getPointBounds } from "./bounds";
 import { getInteriorSpans } from "./planar-geometry";
 
 // In points.
-const MIN_LABEL_WIDTH = 64;
+const MIN_LABEL_WIDTH = 72;
 const MAX_LABEL_WIDTH = 160;
 const MIN_ZONE_HEIGHT = 32;
 const VERTICAL_CLEARANCE = 28;
