@@ -38,7 +38,7 @@ export function LogFactsPanel({ log }: Props) {
             value: log.title.length > MAX_HEADER_TITLE_LENGTH ? log.title : null,
             isFullWidth: true,
           },
-          { label: t("log.species"), value: log.speciesName, isItalic: log.speciesTsn !== null },
+          { label: t("log.species"), value: log.speciesName, isItalic: true },
           { label: t("log.count.label"), value: formatCount() },
           { label: t("log.commonName"), value: log.speciesCommonName },
           { label: t("log.tsn"), value: log.speciesTsn },

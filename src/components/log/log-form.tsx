@@ -36,6 +36,11 @@ export function LogForm({ content }: Props) {
       title={t(content.isNew ? "log.newTitle" : "log.editTitle")}
       // The position can be scrolled out of view, and has no input that Save could focus.
       recordForm={{ ...status, errorMessage: formState.errors.location?.message ?? status.errorMessage }}
+      lastPanel={
+        <Panel>
+          <ObservedAtFields control={control} />
+        </Panel>
+      }
     >
       <Panel>
         <Controller
@@ -55,7 +60,6 @@ export function LogForm({ content }: Props) {
       <LogContentPanel control={control} />
       <Panel>
         <LocationField form={form} startsFromGps={startsFromGps} />
-        <ObservedAtFields control={control} />
       </Panel>
     </RecordFormScreen>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, Linking, StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { SPACING } from "@/constants/layout";
 import { MAX_MEDIA_PER_RECORD } from "@/data/entities/media";
@@ -29,10 +29,11 @@ function openSettings() {
 /** Says why nothing can be attached right now, with the next action. */
 export function AttachmentNotice({ editor, state: { attachments, captures, isBusy, problem } }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (isBusy) {
     return (
       <View style={styles.row}>
-        <ActivityIndicator size={16} />
+        <ActivityIndicator color={colors.primary} />
         <Text tone="muted">{t("media.adding")}</Text>
       </View>
     );

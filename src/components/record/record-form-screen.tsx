@@ -13,10 +13,12 @@ interface Props {
   recordForm: RecordFormStatus;
   /** The panels with the record's own fields. */
   children: ReactNode;
+  /** Rarely edited fields, which go below the attachments so that the camera stays within reach. */
+  lastPanel?: ReactNode;
 }
 
 /** The frame of the Log form and the Zone form: draft notices, the fields, the attachments and Save. */
-export function RecordFormScreen({ title, recordForm, children }: Props) {
+export function RecordFormScreen({ title, recordForm, children, lastPanel }: Props) {
   const { t } = useTranslation();
   const { expeditionId, attachmentEditor, submit, isSaving, isRestored, hasDraftFailed, errorMessage } = recordForm;
   const expedition = useExpedition(expeditionId).data;
@@ -31,6 +33,7 @@ export function RecordFormScreen({ title, recordForm, children }: Props) {
       {isRestored && <Notice tone="info" icon="history" message={t("media.record.restored")} />}
       {children}
       <AttachmentsPanel editor={attachmentEditor} isDisabled={isSaving} />
+      {lastPanel}
     </FormScreen>
   );
 }

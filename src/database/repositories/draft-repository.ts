@@ -20,7 +20,11 @@ function parseDraftRow(row: Tables["draft"]): Draft | null {
 
 export async function upsertDraft(database: Database, draft: Draft): Promise<void> {
   const row = { ...draft, fields: JSON.stringify(draft.fields), attachments: JSON.stringify(draft.attachments) };
-  await database.replaceInto("draft").values(row).execute();
+  await database
+    .insertInto("draft")
+    .values(row)
+    .onConflict((conflict) => conflict.column("recordId").doUpdateSet(row))
+    .execute();
 }
 
 /** Returns null for a missing or unreadable draft. */

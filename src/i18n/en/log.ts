@@ -36,7 +36,7 @@ export const log = {
     none: "No position yet",
     noneHint: "Wait for GPS, or type it",
     noAccessHint: "Type it, or long-press the map",
-    required: "This log needs a position. Wait for GPS, or type it.",
+    required: "Wait for GPS, or type the position.",
     notMeasured: "No GPS accuracy",
     edit: "Edit position",
     type: "Type",

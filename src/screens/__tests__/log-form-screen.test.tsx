@@ -133,7 +133,7 @@ describe("position", () => {
 
     await pressButton("Save");
 
-    expect(await screen.findByText("This log needs a position. Wait for GPS, or type it.")).toBeOnTheScreen();
+    expect(await screen.findByText("Wait for GPS, or type the position.")).toBeOnTheScreen();
   });
 
   it("uses an old fix on request", async () => {

@@ -51,7 +51,7 @@ describe("limits", () => {
       "species.speciesName: Use at most 200 characters",
       { category: "insect", species: createSpecies("a".repeat(201)) },
     ],
-    ["location: This log needs a position. Wait for GPS, or type it.", { location: null }],
+    ["location: Wait for GPS, or type the position.", { location: null }],
   ])("reports %s", (expectedError, fields) => {
     expect(listErrors(fields)).toEqual([expectedError]);
   });
