@@ -1,4 +1,5 @@
 import { createExpedition, openLogDetail, openLogForm, recordMemo } from "./log-actions";
+import { getMarker } from "./map-actions";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ preview }) => {
@@ -15,7 +16,7 @@ test("acceptance check 4: a wildlife log with a photo and a 5 s memo", async ({ 
 
   await preview.pressButton("Save");
 
-  await expect(page.getByLabel("Wildlife log")).toBeVisible();
+  await expect(getMarker(page, "Wildlife log")).toBeVisible();
   await openLogDetail(page, preview, "Otter family");
   await expect(page.getByText("3", { exact: true })).toBeVisible();
   const photo = page.getByRole("button", { name: "Photo 1 of 1" }).locator("img");
@@ -24,6 +25,26 @@ test("acceptance check 4: a wildlife log with a photo and a 5 s memo", async ({ 
   await expect(page.getByText(/^0:00 \/ 0:0[5-7]$/)).toBeVisible();
   await preview.pressButton("Play memo 1");
   await expect(page.getByText(/^0:0[1-4] \//)).toBeVisible();
+});
+
+test("a click on a memo's slider seeks", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Note");
+  await recordMemo(page, preview, 60);
+
+  await page.getByLabel("Position in memo 1").click();
+
+  await expect(page.getByText(/^0:(2[7-9]|3[0-4]) \/ 1:0/)).toBeVisible();
+});
+
+test("the photo viewer zooms on a double click", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Photo");
+  await preview.pressButton("Camera");
+  await preview.pressButton("Photo 1 of 1");
+  const photo = page.getByRole("dialog").getByTestId("photo");
+
+  await photo.dblclick();
+
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(1000);
 });
 
 test("an unsaved log with a photo is restored after a kill", async ({ page, preview }) => {

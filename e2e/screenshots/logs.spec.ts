@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { openLogDetail, openLogForm, recordMemo } from "../log-actions";
+import { getMarker } from "../map-actions";
 import { expect, test } from "../support/fixtures";
 
 async function scrollToText(page: Page, text: string | RegExp) {
@@ -63,6 +64,15 @@ test("log form at the attachment limit", async ({ page, preview, takeScreenshot 
   await takeScreenshot("log-form-attachment-limit");
 });
 
+test("log form while a photo is being stored", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await openLogForm(page, preview, "Photo");
+  await preview.setOptions({ storage: "stalled" });
+  await preview.pressButton("Camera");
+  await scrollToText(page, "Adding…");
+  await takeScreenshot("log-form-adding-photo");
+});
+
 test("log form without permissions", async ({ page, preview, takeScreenshot }) => {
   await preview.open({ location: "denied", camera: "denied", gallery: "denied", microphone: "denied" });
   await openLogForm(page, preview, "Water");
@@ -84,7 +94,7 @@ test("log form without permissions", async ({ page, preview, takeScreenshot }) =
 test("log form with an old fix", async ({ page, preview, takeScreenshot }) => {
   await preview.open();
   await preview.openTab("Map");
-  await expect(page.getByLabel("Your position")).toBeVisible();
+  await expect(getMarker(page, "Your position")).toBeVisible();
   await preview.setOptions({ signal: "none" });
   await preview.advanceClock(300);
   await openLogForm(page, preview, "Water");
@@ -101,6 +111,7 @@ test("log form on a full disk", async ({ page, preview, takeScreenshot }) => {
   await takeScreenshot("log-form-draft-failed");
 
   await preview.pressButton("Camera");
+  await scrollToText(page, /^Couldn't add the photo/);
   await preview.pressButton("Save");
   await expect(page.getByText("Couldn't save — storage full?")).toBeVisible();
   await takeScreenshot("log-form-storage-full");
