@@ -7,7 +7,7 @@ import { SPACING } from "@/constants/layout";
 import { useSettings } from "@/hooks/use-settings";
 import type { SegmentDetail } from "@/services/trail/load-trail-detail";
 import { formatTime } from "@/utils/format/dates";
-import { formatStopwatch } from "@/utils/format/durations";
+import { formatDuration } from "@/utils/format/durations";
 import { formatQuantity, getTrailDistance } from "@/utils/format/measurements";
 
 import { Button } from "../control/button";
@@ -39,7 +39,7 @@ function SegmentRow({ segment, ordinal }: { segment: SegmentDetail; ordinal: num
         </Text>
         {durationMs !== null && (
           <Text variant="bodySmall" tone="muted" isTabular>
-            {formatStopwatch(durationMs)}
+            {formatDuration(durationMs)}
           </Text>
         )}
       </View>

@@ -62,8 +62,8 @@ export const recording = {
     waiting: { title: "Waiting for GPS", message: "This is quickest under open sky." },
     weak: { title: "Weak GPS", message: "Positions this rough are left out of trails." },
     foregroundOnly: {
-      title: "Recording only while the app is open",
-      message: "Allow location all the time to record with the screen off.",
+      title: "Keep Fieldfare open",
+      message: "Recording continues only while the app is open.",
     },
   },
   remedy: {
