@@ -8,10 +8,9 @@ import type { RecordSelection, RecordType } from "@/data/record-selection";
 import type { Database } from "../schema";
 import { LOG_COLUMNS } from "./log-repository";
 import { MEDIA_COLUMNS } from "./media-repository";
+import { RECORD_COLUMNS } from "./record-columns";
 import { TRAIL_COLUMNS } from "./trail-repository";
 import { ZONE_COLUMNS } from "./zone-repository";
-
-const TIME_COLUMNS = { log: "observedAt", zone: "createdAt", trail: "startedAt" } as const;
 
 /** Binds any number of IDs as one parameter, which is much cheaper than a placeholder for each. */
 function selectIds(ids: readonly string[]) {
@@ -21,7 +20,7 @@ function selectIds(ids: readonly string[]) {
 async function listOrderedIds(database: Database, recordType: RecordType, expeditionId: string): Promise<string[]> {
   const { idsJson } = await database
     .selectFrom(recordType)
-    .select(sql<string>`json_group_array(id ORDER BY ${sql.ref(TIME_COLUMNS[recordType])}, id)`.as("idsJson"))
+    .select(sql<string>`json_group_array(id ORDER BY ${RECORD_COLUMNS[recordType].instant}, id)`.as("idsJson"))
     .where("expeditionId", "=", expeditionId)
     .executeTakeFirstOrThrow();
   return JSON.parse(idsJson) as string[];
@@ -41,7 +40,7 @@ export function listLogsByIds(database: Database, logIds: readonly string[]): Pr
     .selectFrom("log")
     .select(LOG_COLUMNS)
     .where("id", "in", selectIds(logIds))
-    .orderBy(TIME_COLUMNS.log)
+    .orderBy(RECORD_COLUMNS.log.instant)
     .orderBy("id")
     .execute();
 }
@@ -52,7 +51,7 @@ export function listZoneRowsByIds(database: Database, zoneIds: readonly string[]
     .selectFrom("zone")
     .select(ZONE_COLUMNS)
     .where("id", "in", selectIds(zoneIds))
-    .orderBy(TIME_COLUMNS.zone)
+    .orderBy(RECORD_COLUMNS.zone.instant)
     .orderBy("id")
     .execute();
 }
@@ -62,7 +61,7 @@ export function listTrailsByIds(database: Database, trailIds: readonly string[])
     .selectFrom("trail")
     .select(TRAIL_COLUMNS)
     .where("id", "in", selectIds(trailIds))
-    .orderBy(TIME_COLUMNS.trail)
+    .orderBy(RECORD_COLUMNS.trail.instant)
     .orderBy("id")
     .execute();
 }

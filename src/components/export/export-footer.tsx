@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/layout";
+import type { ExportControl } from "@/hooks/export/use-export";
+
+import { Button } from "../control/button";
+import { Notice } from "../status/notice";
+import { ExportProgressPanel } from "./export-progress-panel";
+import { ExportResultRow } from "./export-result-row";
+import { FooterBar } from "./footer-bar";
+import { SkippedMediaNotice } from "./skipped-media-notice";
+
+interface Props {
+  control: ExportControl;
+  /** Why the chosen scope and format cannot be exported. */
+  scopeProblem: string | null;
+}
+
+function ExportStatus({ control, scopeProblem }: Props) {
+  const { isRunning, progress, result, errorMessage } = control;
+  if (isRunning) return <ExportProgressPanel progress={progress} onCancel={control.cancel} />;
+  if (scopeProblem === null && errorMessage === null && result === null) return null;
+  return (
+    <View style={styles.outcome}>
+      {result && <ExportResultRow result={result} onShare={control.shareAgain} />}
+      {result && result.skippedMedia.length > 0 && <SkippedMediaNotice skippedMedia={result.skippedMedia} />}
+      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+      {scopeProblem !== null && <Notice tone="warning" message={scopeProblem} />}
+    </View>
+  );
+}
+
+/** Generate keeps its position during an export, so that the second tap of a double tap never lands on Cancel. */
+export function ExportFooter({ control, scopeProblem }: Props) {
+  const { t } = useTranslation();
+  return (
+    <FooterBar status={<ExportStatus control={control} scopeProblem={scopeProblem} />}>
+      <Button
+        icon="share-variant"
+        label={t("exporting.generate")}
+        onPress={control.generate}
+        isLoading={control.isRunning}
+        isDisabled={control.isRunning || scopeProblem !== null}
+      />
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { padding: SPACING.md, paddingBottom: 0, gap: SPACING.sm },
+});
