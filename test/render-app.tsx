@@ -17,6 +17,8 @@ export async function launchApp(device: TestDevice): Promise<void> {
 export async function renderApp(data: SeedData = {}, prepare?: (device: TestDevice) => void): Promise<SeededDevice> {
   const seededDevice = await createSeededDevice(data);
   prepare?.(seededDevice.device);
+  // Seeding opened the runtime, which copied the services that the device had then.
+  seededDevice.runtime.MapRenderer = seededDevice.device.MapRenderer;
   await launchApp(seededDevice.device);
   return seededDevice;
 }

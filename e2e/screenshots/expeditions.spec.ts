@@ -2,7 +2,7 @@ import { test } from "../support/fixtures";
 
 const RIVER_SURVEY_CARD = /^River Survey/;
 
-test("first launch", async ({ page, preview, takeScreenshot }) => {
+test("first launch", async ({ preview, takeScreenshot }) => {
   await preview.open({ dataset: "empty" });
   await takeScreenshot("expeditions-empty");
   await preview.openTab("Records");
@@ -14,7 +14,7 @@ test("first launch", async ({ page, preview, takeScreenshot }) => {
   await preview.fillField("Name", "River Survey");
   await preview.pressButton(/^End date/);
   await takeScreenshot("expedition-form-date-picker");
-  await page.getByTestId("react-native-paper-dates-close").click();
+  await preview.pressButton("Dismiss");
   await preview.setOptions({ storage: "full" });
   await preview.pressButton("Save");
   await takeScreenshot("expedition-form-storage-full");

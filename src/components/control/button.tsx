@@ -1,5 +1,5 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator, useTheme } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { IconName } from "@/constants/record-styles";
@@ -43,7 +43,7 @@ export function Button({
       style={[styles.button, { backgroundColor: background }, style]}
     >
       {isLoading ? (
-        <ActivityIndicator size={18} color={foreground} />
+        <ActivityIndicator color={foreground} />
       ) : (
         icon && <Icon name={icon} size={20} colour={foreground} />
       )}

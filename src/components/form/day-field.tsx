@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DatePickerModal } from "react-native-paper-dates";
+import { StyleSheet, View } from "react-native";
+import { Calendar } from "react-native-paper-dates";
 
 import { dateToDay, dayToDate, formatDay } from "@/utils/format/dates";
 
 import { IconButton } from "../control/icon-button";
+import { Sheet } from "../dialog/sheet";
 import { DATE_PICKER_LOCALE } from "./date-picker-locale";
 import { PickerField } from "./picker-field";
 
@@ -35,21 +37,26 @@ export function DayField({ label, value, onChange, onClear, errorMessage }: Prop
         }
       />
       {isPickerOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={DATE_PICKER_LOCALE}
-          label={label}
-          saveLabel={t("common.done")}
-          startWeekOnMonday
-          date={value === null ? undefined : dayToDate(value)}
-          onDismiss={() => setIsPickerOpen(false)}
-          onConfirm={({ date }) => {
-            setIsPickerOpen(false);
-            if (date) onChange(dateToDay(date));
-          }}
-        />
+        <Sheet title={label} onDismiss={() => setIsPickerOpen(false)} hasOwnScrolling>
+          <View style={styles.calendar}>
+            <Calendar
+              mode="single"
+              locale={DATE_PICKER_LOCALE}
+              startWeekOnMonday
+              date={value === null ? undefined : dayToDate(value)}
+              onChange={({ date }) => {
+                setIsPickerOpen(false);
+                if (date) onChange(dateToDay(date));
+              }}
+            />
+          </View>
+        </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The month header and six weeks.
+  calendar: { height: 420, flexShrink: 1 },
+});

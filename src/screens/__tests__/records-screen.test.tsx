@@ -17,6 +17,7 @@ const OTTER_LOG = buildLog({
 const SPRING_LOG = buildLog({
   title: "Spring",
   category: "water",
+  notes: "Clear",
   observedAt: TEST_START_TIME - DAY_MS,
   ...offsetPosition(120),
 });
@@ -110,7 +111,9 @@ it("starts a selection with a long press", async () => {
 });
 
 it("selects every match of the filter, also those beyond the loaded page", async () => {
-  await openRecords({ logs: [OTTER_LOG, ...Array.from({ length: 120 }, () => buildLog({ category: "water" }))] });
+  await openRecords({
+    logs: [OTTER_LOG, ...Array.from({ length: 120 }, () => buildLog({ category: "water", notes: "Clear" }))],
+  });
   await pressButton("Water");
   await screen.findByText("Today · 120 logs");
   await pressButton("Select");
