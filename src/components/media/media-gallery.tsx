@@ -27,7 +27,11 @@ export function MediaGallery({ owner }: Props) {
   const { data: media = [], isError, refetch } = useMedia(owner);
   if (isError) {
     return (
-      <Notice tone="error" message={t("media.loadFailed")} action={{ label: t("common.retry"), onPress: refetch }} />
+      <Notice
+        tone="error"
+        message={t("media.loadFailed")}
+        action={{ label: t("common.retry"), onPress: () => void refetch() }}
+      />
     );
   }
 
