@@ -1,13 +1,25 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestOptions } from "@playwright/test";
 
+import type { DatasetName } from "./dev/preview/preview-options";
 import { findChromium } from "./e2e/support/find-chromium";
 import type { PreviewTestOptions } from "./e2e/support/fixtures";
 
 const port = process.env.PREVIEW_PORT ?? "8081";
 const baseURL = `http://localhost:${port}`;
 
+// The time that the preview's drawn status bar shows.
+const SCREENSHOT_START_TIME = "09:41";
+
+function createScreenshotProject(variant: string, dataset: DatasetName, options: Partial<PlaywrightTestOptions> = {}) {
+  return {
+    name: `screenshots-${variant}`,
+    testDir: "e2e/screenshots",
+    use: { deviceScaleFactor: 2, defaultStartOptions: { dataset, startTime: SCREENSHOT_START_TIME }, ...options },
+  };
+}
+
 export default defineConfig<PreviewTestOptions>({
-  outputDir: `artifacts/playwright`,
+  outputDir: "artifacts/playwright",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
@@ -25,17 +37,9 @@ export default defineConfig<PreviewTestOptions>({
   },
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
-    { name: "screenshots-light", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2, defaultDataset: "demo" } },
-    {
-      name: "screenshots-dark",
-      testDir: "e2e/screenshots",
-      use: { deviceScaleFactor: 2, defaultDataset: "demo", colorScheme: "dark" },
-    },
-    {
-      name: "screenshots-small",
-      testDir: "e2e/screenshots",
-      use: { deviceScaleFactor: 2, defaultDataset: "longNames", viewport: { width: 320, height: 568 } },
-    },
+    createScreenshotProject("light", "demo"),
+    createScreenshotProject("dark", "demo", { colorScheme: "dark" }),
+    createScreenshotProject("small", "longNames", { viewport: { width: 320, height: 568 } }),
   ],
   webServer: {
     command: `npm run dev -- --port ${port}`,

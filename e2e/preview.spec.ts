@@ -26,3 +26,13 @@ test("another dataset parameter replaces the stored data", async ({ preview }) =
 
   expect(await preview.queryDatabase("SELECT id FROM expedition")).toEqual([]);
 });
+
+test("the damaged option shows the error screen without harming the data", async ({ page, preview }) => {
+  await preview.open({ dataset: "demo", database: "damaged" });
+  await expect(page.getByRole("tab")).toHaveCount(0);
+
+  await preview.setOptions({ database: "normal" });
+  await preview.relaunch();
+
+  await expect(page.getByText("River Survey").first()).toBeVisible();
+});

@@ -1,3 +1,5 @@
+import { parse } from "date-fns/parse";
+
 import type { Clock } from "@/data/services/clock";
 import { systemClock } from "@/platform/system-clock";
 
@@ -13,6 +15,13 @@ export class AdjustableClock implements Clock {
 
   getUtcOffsetMin(instant: number) {
     return systemClock.getUtcOffsetMin(instant);
+  }
+
+  /** Sets the local time of day, and keeps the date. */
+  setTimeOfDay(time: string) {
+    const instant = parse(time, "HH:mm", this.now()).getTime();
+    if (Number.isNaN(instant)) throw new RangeError(`time must have the form HH:mm, received ${time}`);
+    this.advance(instant - this.now());
   }
 
   advance(durationMs: number) {

@@ -25,6 +25,8 @@ export async function startPreview(): Promise<AppServices> {
   if (pendingDataset) await eraseStoredData();
 
   const clock = new AdjustableClock();
+  const startTime = new URLSearchParams(location.search).get("startTime");
+  if (pendingDataset && startTime) clock.setTimeOfDay(startTime);
   const browserFileStore = await BrowserFileStore.open(() => clock.now());
   const browserDatabaseProvider = createBrowserDatabaseProvider(browserFileStore);
   const fileStore = addFileStoreFaults(browserFileStore, options);

@@ -1,15 +1,16 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import type { DatasetName } from "@dev/preview/preview-options";
-
-import { PreviewPage } from "./preview-page";
+import { PreviewPage, type StartOptions } from "./preview-page";
 
 // Longer than the app's transitions, which run in JavaScript and so cannot be disabled by Playwright.
 const TRANSITION_DURATION_MS = 500;
 
+// React Native Paper asks for the native animation driver, which a phone has and a browser lacks.
+const BROWSER_ONLY_WARNING = "Animated: `useNativeDriver` is not supported";
+
 export interface PreviewTestOptions {
-  /** What `preview.open()` loads when it is given no `dataset`. */
-  defaultDataset: DatasetName;
+  /** What `preview.open()` uses for each option that it is not given. */
+  defaultStartOptions: StartOptions;
 }
 
 interface PreviewFixtures {
@@ -21,10 +22,10 @@ interface PreviewFixtures {
 }
 
 export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
-  defaultDataset: ["empty", { option: true }],
+  defaultStartOptions: [{ dataset: "empty" }, { option: true }],
 
-  preview: async ({ page, defaultDataset }, provide) => {
-    await provide(new PreviewPage(page, defaultDataset));
+  preview: async ({ page, defaultStartOptions }, provide) => {
+    await provide(new PreviewPage(page, defaultStartOptions));
   },
 
   takeScreenshot: async ({ page }, provide, { project }) => {
@@ -40,6 +41,7 @@ export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
       const problems: string[] = [];
       page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
       page.on("console", (message) => {
+        if (message.text().startsWith(BROWSER_ONLY_WARNING)) return;
         if (["error", "warning"].includes(message.type())) problems.push(message.text());
       });
       await provide(problems);

@@ -11,6 +11,9 @@ const START_TIMEOUT_MS = 180_000;
 
 type ControlResult<Name extends keyof PreviewControl> = Awaited<ReturnType<PreviewControl[Name]>>;
 
+/** The query parameters of docs/preview.md. */
+export type StartOptions = Partial<PreviewOptions & { dataset: DatasetName; startTime: string }>;
+
 export interface SharedFile {
   name: string;
   bytes: Buffer;
@@ -25,12 +28,12 @@ export interface FileContent {
 export class PreviewPage {
   constructor(
     private readonly page: Page,
-    private readonly defaultDataset: DatasetName,
+    private readonly defaultOptions: StartOptions,
   ) {}
 
   /** Loads the app and waits for its first screen. The phone stands still until `walk` is called. */
-  async open(options: Partial<PreviewOptions> & { dataset?: DatasetName } = {}): Promise<void> {
-    const parameters = new URLSearchParams({ dataset: this.defaultDataset, movement: "stand", ...options });
+  async open(options: StartOptions = {}): Promise<void> {
+    const parameters = new URLSearchParams({ movement: "stand", ...this.defaultOptions, ...options });
     await this.page.goto(`/?${parameters.toString()}`, { timeout: START_TIMEOUT_MS });
     await this.waitForFirstScreen();
   }
