@@ -1,12 +1,14 @@
 import { MAX_EXPEDITION_NAME_LENGTH } from "@/data/entities/expedition";
 import { MAX_TITLE_LENGTH } from "@/data/entities/fields";
 import { updateSettings } from "@/database/repositories/settings-repository";
+import type { AppRuntime } from "@/services/app-runtime";
 import type { StorageContext } from "@/services/storage-context";
 
 import { seedSurvey } from "./seed-survey";
 import { seedSyntheticExpedition, SYNTHETIC_SHAPES } from "./seed-synthetic-expedition";
 import { OBSERVATIONS, type Observation } from "./survey-observations";
 import { SURVEY_PLANS, type SurveyPlan } from "./survey-plans";
+import { seedTerrainMap } from "./terrain-map";
 
 export type DatasetName = "demo" | "large" | "longNames";
 
@@ -50,9 +52,10 @@ const DATASET_SEEDERS: Record<DatasetName, (context: StorageContext) => Promise<
   large: (context) => seedSyntheticExpedition(context, { ...SYNTHETIC_SHAPES.large, photoByteSize: 0 }),
 };
 
-/** Stores the data set, makes its main expedition active, and returns that expedition's ID. */
-export async function seedDataset(context: StorageContext, name: DatasetName): Promise<string> {
+/** Stores the data set and the demo base map, makes its main expedition active, and returns that expedition's ID. */
+export async function seedDataset(context: AppRuntime, name: DatasetName): Promise<string> {
   const activeExpeditionId = await DATASET_SEEDERS[name](context);
   await updateSettings(context.database, { activeExpeditionId });
+  await seedTerrainMap(context);
   return activeExpeditionId;
 }
