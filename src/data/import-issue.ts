@@ -3,6 +3,7 @@ export const IMPORT_ISSUE_EFFECTS = {
   invalidPosition: "itemSkipped",
   extraCells: "itemSkipped",
   invalidShape: "itemSkipped",
+  summaryRow: "itemSkipped",
   noGeometry: "itemSkipped",
   emptyTrack: "itemSkipped",
   unsupportedType: "itemSkipped",

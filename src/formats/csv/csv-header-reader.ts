@@ -21,6 +21,8 @@ const LON_PATTERNS = [
   /^(?:point)?x(?:coord|coordinate)?$/,
 ];
 const WKT_PATTERNS = [/^wkt(?:geom|geometry)?$/, /^(?:the)?geom(?:etry)?(?:wkt)?$/, /^footprintwkt$/];
+// A bare "coordinates" is left out, since tools disagree on the order of its values.
+const PAIR_PATTERNS = [/^lat(?:itude)?(?:lon|lng|long|longitude)$/, /^mgrs$/];
 const PROJECTED_PATTERN = /^(?:utm)?(?:easting|northing)|^utm[exny]?$|^(?:rechts|hoch)wert$/;
 
 export interface CsvHeader {
@@ -30,6 +32,8 @@ export interface CsvHeader {
   /** Column indexes; -1 when the file has no such column. It has both `latIndex` and `lonIndex`, or neither. */
   latIndex: number;
   lonIndex: number;
+  /** Both values in one cell, latitude first; used only in a file without the other position columns. */
+  pairIndex: number;
   wktIndex: number;
 }
 
@@ -42,9 +46,19 @@ function readHeaderRow(cells: readonly string[], rowIndex: number, delimiter: st
   const names = cells.map(normaliseName);
   const [latIndex, lonIndex] = [findColumn(names, LAT_PATTERNS), findColumn(names, LON_PATTERNS)];
   const wktIndex = findColumn(names, WKT_PATTERNS);
-  const header = { delimiter, rowIndex, columnNames: cells.map((cell) => cell.trim()), wktIndex };
+  const header = {
+    delimiter,
+    rowIndex,
+    columnNames: cells.map((cell) => cell.trim()),
+    latIndex: -1,
+    lonIndex: -1,
+    pairIndex: -1,
+    wktIndex,
+  };
   if (latIndex !== -1 && lonIndex !== -1) return { ...header, latIndex, lonIndex };
-  return wktIndex === -1 ? null : { ...header, latIndex: -1, lonIndex: -1 };
+  if (wktIndex !== -1) return header;
+  const pairIndex = findColumn(names, PAIR_PATTERNS);
+  return pairIndex === -1 ? null : { ...header, pairIndex };
 }
 
 /** Finds the first row that names position columns, and with it the delimiter. Counting delimiters would mistake decimal commas. */

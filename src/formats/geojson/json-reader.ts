@@ -6,10 +6,19 @@ import { createRefusal } from "../import/refusal";
 const MAX_SLICE_LENGTH = 128 * 1024;
 
 const TOKEN_PATTERN = /"[^"\\]*(?:\\[\s\S][^"\\]*)*"?|[{}[\],]/g;
+const NON_FINITE_PATTERN = /("[^"\\]*(?:\\[\s\S][^"\\]*)*"?)|NaN|-?Infinity/g;
 const MEMBER_KEY_PATTERN = /^\s*("[^"\\]*(?:\\.[^"\\]*)*")\s*:/;
 
 /** For each array or object that is longer than a slice, by its start index: the indexes of its commas and its end. */
 type MemberEnds = Map<number, number[]>;
+
+/** Python writes NaN and Infinity, which JSON lacks, for missing numbers. */
+function parseSlice(text: string): unknown {
+  const hasNonFiniteNumber = text.includes("NaN") || text.includes("Infinity");
+  return JSON.parse(
+    hasNonFiniteNumber ? text.replace(NON_FINITE_PATTERN, (_, string?: string) => string ?? "null") : text,
+  );
+}
 
 async function findMemberEnds(source: string, checkpoint: ProgressCheckpoint): Promise<MemberEnds> {
   const memberEnds: MemberEnds = new Map();
@@ -47,7 +56,7 @@ class SlicedJsonParser {
     const text = this.source.slice(start, end);
     const containerStart = start + text.search(/\S/);
     const ends = this.memberEnds.get(containerStart);
-    if (!ends) return JSON.parse(text);
+    if (!ends) return parseSlice(text);
     const brackets = this.source.charAt(containerStart) + this.source.slice(ends[ends.length - 1], end).trim();
     if (brackets === "[]") return this.parseArray(containerStart + 1, ends);
     if (brackets === "{}") return this.parseObject(containerStart + 1, ends);
@@ -66,7 +75,7 @@ class SlicedJsonParser {
         items.push(await this.parseValue(start, end));
       } else {
         // Text in square brackets parses to an array.
-        for (const item of JSON.parse(`[${this.source.slice(start, end)}]`) as unknown[]) items.push(item);
+        for (const item of parseSlice(`[${this.source.slice(start, end)}]`) as unknown[]) items.push(item);
         await this.checkpoint(end / this.source.length);
       }
       start = end + 1;

@@ -39,6 +39,11 @@ function readTrackPoint(element: XmlElement): SourcePoint {
   return point;
 }
 
+/** Locus Map writes a whole marker image where the name of a symbol belongs. */
+function isEmbeddedIcon({ name, text }: XmlElement): boolean {
+  return name === "sym" && text.includes(";base64,");
+}
+
 function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeature {
   const feature: SourceFeature = { geometries: [geometry], properties: [], links: [] };
   for (const child of element.children) {
@@ -48,7 +53,7 @@ function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeatu
       const { text, links } = readDescription(child.text);
       feature.properties.push(["description", text]);
       feature.links.push(...links);
-    } else {
+    } else if (!isEmbeddedIcon(child)) {
       for (const { name, text } of listLeaves(child)) feature.properties.push([name, text]);
     }
   }

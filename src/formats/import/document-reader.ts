@@ -12,14 +12,13 @@ import { readText, type ByteStream } from "./text-reader";
 
 const SIGNATURE_SEARCH_LENGTH = 64 * 1024;
 const XML_ROOT_PATTERN = /<(?:\w+:)?(gpx|kml|Document|Folder|Placemark)[\s/>]/;
-const JSON_START_PATTERN = /^(?:\{\s*["}]|\[\s*[[{\]])/;
+const JSON_PATTERN = /^\{\s*["}]|^\[\s*[[{\]]|\{\s*"type"\s*:\s*"FeatureCollection"/;
 
 /** Goes by content, because mail and chat apps change file extensions. */
 function selectReader(text: string): typeof readGpx {
   const leadingText = text.slice(0, SIGNATURE_SEARCH_LENGTH).trimStart();
   if (leadingText === "") throw createRefusal("emptyFile");
-  if (JSON_START_PATTERN.test(leadingText)) return readGeoJson;
-  if (!leadingText.startsWith("<")) return readCsv;
+  if (!leadingText.startsWith("<")) return JSON_PATTERN.test(leadingText) ? readGeoJson : readCsv;
   const rootName = XML_ROOT_PATTERN.exec(leadingText)?.[1];
   if (rootName === undefined) throw createRefusal("unsupportedFormat");
   return rootName === "gpx" ? readGpx : readKml;

@@ -49,7 +49,7 @@ const FIELD_NAMES = {
 
 /** In the app's own exports, these repeat another field or describe the stored record. */
 const REDUNDANT_EXPORT_NAMES = new Set(
-  "id expeditionid title description type time when begin end localtime lat lon geometrytype areaha lengthm distancem state folder".split(
+  "id expeditionid name title description type time when begin end localtime lat lon geometrytype areaha lengthm distancem state folder".split(
     " ",
   ),
 );

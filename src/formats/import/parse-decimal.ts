@@ -5,6 +5,6 @@ export function parseDecimal(text: string): number {
   const number = Number(text);
   // Zero and integers take the slower path, because blank and hexadecimal text convert to them.
   if (Number.isFinite(number) && !Number.isInteger(number)) return number;
-  const plainText = text.trim().replace("\u2212", "-");
+  const plainText = text.normalize("NFKC").trim().replace("\u2212", "-");
   return DECIMAL_PATTERN.test(plainText) ? Number(plainText.replace(",", ".")) : NaN;
 }

@@ -20,13 +20,15 @@ import type { SourcePoint } from "./source-feature";
 
 // Three zeros after the separator could be thousands.
 const INTEGER_PATTERN = /^\d+(?:[.,]00?)?$/;
+const THOUSANDS_SPACE_PATTERN = /[ '](?=\d{3}\b)/g;
 
 const { parse: parseCategory, getLabel: getCategoryLabel } = createEnumLookup(LOG_CATEGORIES, (category) =>
   i18n.t(`common.logCategory.${category}`),
 );
 
 function parseInteger(text: string, min: number, max: number): number | null {
-  const value = INTEGER_PATTERN.test(text) ? parseDecimal(text) : NaN;
+  const digits = text.normalize("NFKC").replace(THOUSANDS_SPACE_PATTERN, "");
+  const value = INTEGER_PATTERN.test(digits) ? parseDecimal(digits) : NaN;
   return value >= min && value <= max ? value : null;
 }
 

@@ -14,7 +14,11 @@ export type SourceGeometry =
   | { type: "polygon"; rings: SourcePoint[][] }
   | { type: "track"; segments: SourcePoint[][] }
   /** Content that cannot become a record. `detail` is the offending text or type name. */
-  | { type: "unreadable"; reason: "invalidPosition" | "unsupportedType" | "overlay" | "extraCells"; detail: string };
+  | {
+      type: "unreadable";
+      reason: "invalidPosition" | "unsupportedType" | "overlay" | "extraCells" | "summaryRow";
+      detail: string;
+    };
 
 export type SourceProperty = [name: string, value: string];
 

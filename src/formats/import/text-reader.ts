@@ -23,9 +23,13 @@ export function getLineNumber(text: string, index: number): number {
   return lineNumber;
 }
 
+function normaliseLineEndings(text: string): string {
+  return text.replace(/\r\n?/g, "\n");
+}
+
 function createEncodingRefusal(precedingText: string, rejectedBytes: Uint8Array): Error {
   // Only locates the invalid byte. Replacement characters at the start belong to a character that the chunk splits.
-  const rejectedText = new TextDecoder().decode(rejectedBytes).replace(/^\uFFFD+(?!\uFFFD)/, "");
+  const rejectedText = normaliseLineEndings(new TextDecoder().decode(rejectedBytes)).replace(/^\uFFFD+(?!\uFFFD)/, "");
   const index = precedingText.length + Math.max(0, rejectedText.indexOf("\uFFFD"));
   return createRefusal("notUtf8", { line: getLineNumber(precedingText + rejectedText, index) });
 }
@@ -45,7 +49,7 @@ export async function readText(stream: ByteStream, byteSize: number, checkpoint:
       throw createEncodingRefusal(parts.join(""), bytes);
     }
     const startIndex = endsWithCarriageReturn && text.startsWith("\n") ? 1 : 0;
-    parts.push(text.slice(startIndex).replace(/\r\n?/g, "\n"));
+    parts.push(normaliseLineEndings(text.slice(startIndex)));
     if (text !== "") endsWithCarriageReturn = text.endsWith("\r");
   }
 

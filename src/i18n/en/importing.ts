@@ -75,6 +75,7 @@ export const importing = {
     invalidPosition: "The position isn't a valid latitude and longitude",
     extraCells: "More cells than the header has columns. Put quotes around values that contain the separator",
     invalidShape: "The shape can't be a zone",
+    summaryRow: "A total, not a record",
     noGeometry: "No position or shape",
     emptyTrack: "The track has no points",
     unsupportedType: "Not a point, line, area or track",

@@ -84,7 +84,8 @@ export async function storeImport(
       await (content.type === "backup"
         ? writeBackup(session, content.backup, hasNewIds)
         : writePlan(session, content.plan));
-      await checkpoint();
+      // The last moment at which the import can be cancelled.
+      await checkpoint(preview.totalWork);
       await publishImport(session, expedition, targetId);
     } catch (error) {
       await discardImport(session);
