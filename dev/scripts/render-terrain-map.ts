@@ -18,11 +18,10 @@ const FONT_DIRECTORY = "node_modules/@expo-google-fonts/inter";
 
 /** The higher levels cover only the middle, which keeps the file small; the app enlarges lower tiles around them. */
 const LEVELS = [
-  { zoom: 12, radiusM: MAP_RADIUS_M },
   { zoom: 13, radiusM: MAP_RADIUS_M },
   { zoom: 14, radiusM: MAP_RADIUS_M },
   { zoom: 15, radiusM: 1600 },
-  { zoom: 16, radiusM: 1000 },
+  { zoom: 16, radiusM: 800 },
   { zoom: 17, radiusM: 300 },
 ];
 
@@ -77,7 +76,7 @@ async function renderTerrainMap() {
     attribution: "Invented terrain",
     bounds: [southWest.lon, southWest.lat, northEast.lon, northEast.lat].join(","),
   };
-  const base64Mbtiles = createMbtiles({ metadata, tiles }, "PRAGMA page_size = 512; VACUUM").toString("base64");
+  const base64Mbtiles = createMbtiles({ metadata, tiles }).toString("base64");
   writeFileSync("dev/demo/terrain-map.json", `${JSON.stringify({ base64Mbtiles }, null, 2)}\n`);
 }
 
