@@ -7,7 +7,7 @@ export const goTo = {
   remainingDistance: "{{distance}} {{direction}} of you",
   bearing: "{{degrees}}° {{direction}}",
   northUp: "No compass · north is up",
-  noFix: "Waiting for GPS…",
+  noFix: "Finding your position…",
   noAccess: "Turn on location to see the way",
   compassPoints: { n: "N", ne: "NE", e: "E", se: "SE", s: "S", sw: "SW", w: "W", nw: "NW" },
 } as const;

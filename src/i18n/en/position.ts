@@ -16,8 +16,8 @@ export const position = {
     hints: {
       decimal: "Use a minus sign for south and west. You can paste both values into either field.",
       dms: "Spaces can stand in for the symbols, as in 45 46 19.8 N.",
-      utm: "For example 33T 450058 5068940, on WGS 84.",
-      mgrs: "For example 33T VL 50058 68940, on WGS 84.",
+      utm: "A WGS 84 reference, such as\n33T 450058 5068936",
+      mgrs: "A WGS 84 reference, such as\n33T VL 50057 68936",
     },
   },
   problem: {

@@ -3,6 +3,7 @@ import { fromByteArray } from "base64-js";
 import type { OfflineMap } from "@/data/entities/offline-map";
 import type { DatabaseConnection, DatabaseProvider } from "@/data/services/database-provider";
 import { getTileBytes } from "@/database/repositories/mbtiles-repository";
+import { chunkArray } from "@/utils/chunk-array";
 import { logError } from "@/utils/log-error";
 import {
   getParentAddress,
@@ -16,6 +17,9 @@ import { detectTileFormat } from "@/utils/tiles/tile-format";
 import { createCheckpoint } from "@/utils/time-slicing";
 
 import { TileCache } from "./tile-cache";
+
+/** Each query is a round trip to SQLite's thread, and a batch pays for it once. */
+const MAX_CONCURRENT_READ_COUNT = 12;
 
 export interface Tile extends TileAddress {
   key: string;
@@ -36,13 +40,23 @@ export class TileReader {
   /** The tiles that cover `range`, in drawing order. An absent tile is replaced by its nearest stored ancestor. */
   async readRange(range: TileRange, signal?: AbortSignal): Promise<Tile[]> {
     const checkpoint = createCheckpoint(signal);
-    const tiles = new Map<string, Tile>();
-    for (const address of listAddresses(range)) {
-      await checkpoint();
-      const tile = await this.readTileOrAncestor(address);
-      if (tile) tiles.set(tile.key, tile);
+    const tiles: Tile[] = [];
+    let addresses = listAddresses(range);
+    for (let zoom = range.zoom; zoom >= this.offlineMap.minZoom; zoom--) {
+      const parentsOfAbsentTiles = new Map<string, TileAddress>();
+      for (const batch of chunkArray(addresses, MAX_CONCURRENT_READ_COUNT)) {
+        await checkpoint();
+        const uris = await Promise.all(batch.map((address) => this.readUri(wrapAddress(address))));
+        for (const [index, address] of batch.entries()) {
+          const uri = uris[index];
+          const parent = getParentAddress(address);
+          if (uri) tiles.push({ ...address, key: getTileKey(address), uri });
+          else parentsOfAbsentTiles.set(getTileKey(parent), parent);
+        }
+      }
+      addresses = [...parentsOfAbsentTiles.values()];
     }
-    return [...tiles.values()].sort((first, second) => first.zoom - second.zoom);
+    return tiles.sort((first, second) => first.zoom - second.zoom);
   }
 
   async close(): Promise<void> {
@@ -51,12 +65,6 @@ export class TileReader {
     await connectionPromise
       ?.then((connection) => connection.close())
       .catch((error: unknown) => logError(`Closing ${this.offlineMap.filePath}`, error));
-  }
-
-  private async readTileOrAncestor(address: TileAddress): Promise<Tile | null> {
-    if (address.zoom < this.offlineMap.minZoom) return null;
-    const uri = await this.readUri(wrapAddress(address));
-    return uri ? { ...address, key: getTileKey(address), uri } : this.readTileOrAncestor(getParentAddress(address));
   }
 
   private async readUri(address: TileAddress): Promise<string | null> {
