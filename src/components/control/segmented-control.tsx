@@ -24,7 +24,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}

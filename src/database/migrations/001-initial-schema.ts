@@ -96,6 +96,7 @@ CREATE TABLE log (
   notes TEXT NOT NULL CHECK (length(notes) <= 5000)
 ) STRICT;
 CREATE INDEX logByExpedition ON log (expeditionId, observedAt, id, category, localDay, lat, lon);
+CREATE INDEX logByDay ON log (expeditionId, localDay, observedAt, id, category);
 CREATE INDEX logBySpecies ON log (expeditionId, speciesName, speciesCommonName, speciesTsn, count, observedAt)
   WHERE speciesName IS NOT NULL;
 

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { Database } from "../schema";
 
-const RECORD_BATCH_SIZE = 200;
+const RECORD_BATCH_SIZE = 100;
 const POINT_BATCH_SIZE = 4000;
 
 export async function listHiddenExpeditionIds(database: Database): Promise<string[]> {

@@ -35,33 +35,52 @@ function createConditions(search: RecordSearch): RawBuilder<unknown>[] {
   return conditions;
 }
 
-/** Returns one value per match, the latest first. They cross from SQLite as one JSON text, not as thousands of rows. */
-async function selectFromMatches<Value>(
+function createSource(search: RecordSearch) {
+  return sql`${sql.table(search.recordType)} WHERE ${sql.join(createConditions(search), sql` AND `)}`;
+}
+
+/** The IDs of the matches, the latest first. Each day's IDs cross from SQLite as one JSON text, not row by row. */
+export async function listMatchesByDay(
   database: Database,
   search: RecordSearch,
-  value: RawBuilder<unknown>,
-): Promise<Value[]> {
-  const { rows } = await sql<{ json: string }>`
-    SELECT json_group_array(${value} ORDER BY localDay DESC, ${RECORD_COLUMNS[search.recordType].instant} DESC) AS json
-    FROM ${sql.table(search.recordType)}
-    WHERE ${sql.join(createConditions(search), sql` AND `)}`.execute(database);
-  return rows.flatMap(({ json }) => JSON.parse(json) as Value[]);
+): Promise<{ localDay: string; ids: string[] }[]> {
+  const { rows } = await sql<{ localDay: string; idsJson: string }>`
+    SELECT localDay, json_group_array(id ORDER BY ${RECORD_COLUMNS[search.recordType].instant} DESC) AS idsJson
+    FROM ${createSource(search)}
+    GROUP BY localDay
+    ORDER BY localDay DESC`.execute(database);
+  return rows.map(({ localDay, idsJson }) => ({ localDay, ids: JSON.parse(idsJson) as string[] }));
 }
 
-export function listMatchDays(database: Database, search: RecordSearch) {
-  return selectFromMatches<[id: string, localDay: string]>(database, search, sql`json_array(id, localDay)`);
+/** Parallel arrays, in no order. Coordinates are whole microdegrees, which SQLite prints faster than fractions. */
+export interface MatchPositions {
+  ids: string[];
+  latitudesE6: (number | null)[];
+  longitudesE6: (number | null)[];
 }
 
-/** Positions are in whole microdegrees, which SQLite prints several times faster than fractions. */
-export function listMatchPositions(database: Database, search: RecordSearch) {
+export async function listMatchPositions(database: Database, search: RecordSearch): Promise<MatchPositions> {
   const { lat, lon } = RECORD_COLUMNS[search.recordType];
-  return selectFromMatches<[id: string, latE6: number | null, lonE6: number | null]>(
-    database,
-    search,
-    sql`json_array(id, CAST(${lat} * 1e6 AS INTEGER), CAST(${lon} * 1e6 AS INTEGER))`,
-  );
+  const { json } = await database
+    .selectNoFrom(
+      sql<string>`(
+        SELECT json_object(
+          'ids', json_group_array(id),
+          'latitudesE6', json_group_array(CAST(${lat} * 1e6 AS INTEGER)),
+          'longitudesE6', json_group_array(CAST(${lon} * 1e6 AS INTEGER))
+        )
+        FROM ${createSource(search)}
+      )`.as("json"),
+    )
+    .executeTakeFirstOrThrow();
+  return JSON.parse(json) as MatchPositions;
 }
 
-export function listRecordIds(database: Database, expeditionId: string, recordType: RecordType): Promise<string[]> {
-  return selectFromMatches<string>(database, { expeditionId, recordType, filter: EMPTY_FILTER }, sql`id`);
+export async function listRecordIds(
+  database: Database,
+  expeditionId: string,
+  recordType: RecordType,
+): Promise<string[]> {
+  const days = await listMatchesByDay(database, { expeditionId, recordType, filter: EMPTY_FILTER });
+  return days.flatMap(({ ids }) => ids);
 }

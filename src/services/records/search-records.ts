@@ -1,7 +1,11 @@
 import type { Position } from "@/data/geo";
 import type { RecordRow } from "@/data/record-list";
 import { listRecordRows } from "@/database/repositories/record-row-repository";
-import { listMatchDays, listMatchPositions, type RecordSearch } from "@/database/repositories/record-search-repository";
+import {
+  listMatchesByDay,
+  listMatchPositions,
+  type RecordSearch,
+} from "@/database/repositories/record-search-repository";
 import type { Database } from "@/database/schema";
 import { getDistanceM } from "@/utils/geo/distance";
 
@@ -26,13 +30,11 @@ export interface RecordPage {
 }
 
 async function findMatchesByTime(database: Database, search: RecordSearch): Promise<RecordMatches> {
-  const countsByDay = new Map<string, number>();
-  const ids = (await listMatchDays(database, search)).map((match) => {
-    const localDay = match[1];
-    countsByDay.set(localDay, (countsByDay.get(localDay) ?? 0) + 1);
-    return match[0];
-  });
-  return { ids, countsByDay };
+  const days = await listMatchesByDay(database, search);
+  return {
+    ids: days.flatMap(({ ids }) => ids),
+    countsByDay: new Map(days.map(({ localDay, ids }) => [localDay, ids.length])),
+  };
 }
 
 async function findMatchesByDistance(
@@ -40,17 +42,18 @@ async function findMatchesByDistance(
   search: RecordSearch,
   origin: Position,
 ): Promise<RecordMatches> {
-  const matches = (await listMatchPositions(database, search)).map(([id, latE6, lonE6]) => ({
-    id,
-    distanceM:
-      latE6 === null || lonE6 === null
-        ? Number.MAX_VALUE
-        : getDistanceM(origin, { lat: latE6 / 1e6, lon: lonE6 / 1e6 }),
-  }));
-  return {
-    ids: matches.sort((left, right) => left.distanceM - right.distanceM).map(({ id }) => id),
-    countsByDay: null,
-  };
+  const { ids, latitudesE6, longitudesE6 } = await listMatchPositions(database, search);
+  const matches = ids.map((id, index) => {
+    const latE6 = latitudesE6[index] ?? null;
+    const lonE6 = longitudesE6[index] ?? null;
+    const hasPosition = latE6 !== null && lonE6 !== null;
+    return {
+      id,
+      distanceM: hasPosition ? getDistanceM(origin, { lat: latE6 / 1e6, lon: lonE6 / 1e6 }) : Number.MAX_VALUE,
+    };
+  });
+  matches.sort((left, right) => left.distanceM - right.distanceM);
+  return { ids: matches.map(({ id }) => id), countsByDay: null };
 }
 
 export async function readRecordPage(
