@@ -62,7 +62,7 @@ export function SpeciesField({ value, onChange, errorMessage }: Props) {
         onChangeText={changeText}
         errorMessage={errorMessage}
         characterLimit={MAX_SPECIES_NAME_LENGTH}
-        isItalic={value.speciesTsn !== null}
+        isItalic={taxonDescription !== ""}
         autoCorrect={false}
         spellCheck={false}
         trailing={
@@ -76,7 +76,7 @@ export function SpeciesField({ value, onChange, errorMessage }: Props) {
       />
       {taxonDescription !== "" && (
         <View style={styles.taxon}>
-          <Icon name="check-decagram" size={16} colour={colors.primary} />
+          {value.speciesTsn !== null && <Icon name="check-decagram" size={16} colour={colors.primary} />}
           <Text variant="bodySmall" tone="muted" style={styles.taxonText}>
             {taxonDescription}
           </Text>

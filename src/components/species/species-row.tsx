@@ -24,7 +24,7 @@ export function SpeciesRow({ name, commonName, tsn, isSynonym, onPress }: Props)
   return (
     <Touchable role="button" onPress={onPress} style={[styles.row, { borderTopColor: colors.outlineVariant }]}>
       <View style={styles.texts}>
-        <Text variant="bodyLarge" isItalic={tsn !== null}>
+        <Text variant="bodyLarge" isItalic={description !== ""}>
           {name}
         </Text>
         {description !== "" && (

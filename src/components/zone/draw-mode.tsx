@@ -30,7 +30,7 @@ export function DrawMode({ target, shape, zoneForm }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [controlsHeight, setControlsHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const { recordForm, hasFinishedShape, setDrawnShape, finishDrawing, cancelDrawing } = zoneForm;
   const drawing = useShapeDrawing({ shape, onChange: setDrawnShape, onFinish: finishDrawing });
   useBackButton(hasFinishedShape, () => void cancelDrawing());
@@ -44,7 +44,7 @@ export function DrawMode({ target, shape, zoneForm }: Props) {
         hiddenZoneId={target.recordId}
         shape={shape}
         colour={drawing.problem === "selfIntersection" ? colors.error : colors.primary}
-        insets={{ top: top + headerHeight, bottom: bottom + controlsHeight }}
+        insets={{ top: top + headerHeight, bottom: bottom + footerHeight }}
         onAddVertex={drawing.addVertex}
         onMoveVertex={drawing.moveVertex}
       />
@@ -64,12 +64,13 @@ export function DrawMode({ target, shape, zoneForm }: Props) {
           />
         </Panel>
       </View>
-      <View style={[styles.overlay, { bottom }]}>
+      <View
+        style={[styles.overlay, { bottom }]}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         {recordForm.hasDraftFailed && <Notice tone="error" message={t("media.record.draftFailed")} />}
         <DrawingNotice refusal={drawing.refusal} problem={drawing.problem} />
-        <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
-          <DrawingControls shape={shape} drawing={drawing} />
-        </View>
+        <DrawingControls shape={shape} drawing={drawing} />
       </View>
     </View>
   );

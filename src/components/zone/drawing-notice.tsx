@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { DrawingRefusal } from "@/hooks/zone/use-shape-drawing";
 import { describeShapeProblem, type ShapeProblem } from "@/utils/geo/zone-shape";
 
-import { LocationBanner } from "../location/location-banner";
 import { Notice } from "../status/notice";
+import { LocationAccessNotice } from "./location-access-notice";
 
 interface Props {
   refusal: DrawingRefusal | null;
@@ -19,7 +19,7 @@ export function DrawingNotice({ refusal, problem }: Props) {
     case null:
       return null;
     case "noLocationAccess":
-      return <LocationBanner />;
+      return <LocationAccessNotice />;
     case "noFreshFix":
     case "weakFix":
     case "repeatedVertex":

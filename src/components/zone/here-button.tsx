@@ -3,8 +3,8 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import type { Position } from "@/data/geo";
 import { useCurrentPosition } from "@/hooks/location/use-current-position";
-import { useLocationAccess } from "@/hooks/location/use-location-access";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useAccessRemedy } from "@/hooks/zone/use-access-remedy";
 import type { FixRefusal } from "@/hooks/zone/use-shape-drawing";
 import { findSignalProblem } from "@/services/recording/location-problem";
 
@@ -20,12 +20,11 @@ interface Props {
 export function HereButton({ onPosition, onRefuse, style }: Props) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
-  const access = useLocationAccess();
+  const accessRemedy = useAccessRemedy();
   const fix = useCurrentPosition();
 
   function submitPosition() {
-    const hasAccess = access?.permission === "granted" && access.areServicesEnabled && access.isPrecise;
-    if (!hasAccess) return onRefuse("noLocationAccess");
+    if (accessRemedy) return onRefuse("noLocationAccess");
     const signalProblem = findSignalProblem(fix, clock.now());
     if (!fix || signalProblem) return onRefuse(signalProblem === "weak" ? "weakFix" : "noFreshFix");
     onPosition(fix);

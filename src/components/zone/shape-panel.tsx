@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
-import type { RecordTarget } from "@/data/entities/draft";
 import type { ZoneShape } from "@/data/entities/zone";
 
 import { Button } from "../control/button";
@@ -16,7 +15,6 @@ import { ShapeFigure } from "./shape-figure";
 const MAP_HEIGHT = 124;
 
 interface Props {
-  target: RecordTarget;
   shape: ZoneShape;
   colour: string;
   errorMessage?: string;
@@ -24,14 +22,14 @@ interface Props {
 }
 
 /** The finished shape in the Zone form, with its area or length. */
-export function ShapePanel({ target: { recordId, expeditionId }, shape, colour, errorMessage, onEdit }: Props) {
+export function ShapePanel({ shape, colour, errorMessage, onEdit }: Props) {
   const { t } = useTranslation();
-  const zones = useMemo(() => [{ id: recordId, name: "", colour, ...shape }], [recordId, colour, shape]);
+  const zones = useMemo(() => [{ id: "shape", name: "", colour, ...shape }], [colour, shape]);
   return (
     <Panel>
       <View style={styles.row}>
         <View style={styles.map}>
-          <MiniMap zones={zones} expeditionId={expeditionId} height={MAP_HEIGHT} />
+          <MiniMap zones={zones} height={MAP_HEIGHT} />
         </View>
         <View style={styles.summary}>
           <View accessible>

@@ -40,13 +40,7 @@ export function ZoneFieldsForm({ content, zoneForm }: Props) {
 
   return (
     <RecordFormScreen title={t(content.isNew ? "zone.form.newTitle" : "zone.form.editTitle")} recordForm={recordForm}>
-      <ShapePanel
-        target={content.target}
-        shape={shape}
-        colour={colour}
-        errorMessage={shapeErrorMessage}
-        onEdit={() => setDrawnShape(shape)}
-      />
+      <ShapePanel shape={shape} colour={colour} errorMessage={shapeErrorMessage} onEdit={() => setDrawnShape(shape)} />
       <Panel>
         <ChoiceGrid
           label={t("zone.fields.kind")}

@@ -19,7 +19,6 @@ export const zone = {
     perimeter: "Perimeter",
     points: "Points",
     created: "Created",
-    updated: "Last changed",
   },
   colours: {
     green: "Green",
@@ -40,6 +39,7 @@ export const zone = {
     hereHint: "Here: add a point at your position",
     finish: "Finish",
     crossingAdvice: "Drag a point or undo until no two sides cross.",
+    noLocationAccess: "“Here” needs your precise location. You can still tap the map.",
     noFreshFix: "No current GPS position yet. Try again in a moment, or tap the map.",
     weakFix: "The GPS signal is too weak for a point. Try again under open sky, or tap the map.",
     repeatedVertex: "The last point is already here. Move on to the next one.",
