@@ -23,6 +23,10 @@ test("log form", async ({ page, preview, takeScreenshot }) => {
   await preview.pressButton("Decrease count");
   await takeScreenshot("log-form-wildlife");
 
+  await preview.pressButton(/^Date: /);
+  await takeScreenshot("log-form-date");
+  await preview.pressButton("Dismiss");
+
   await preview.fillField("Count", "2.5");
   await preview.fillField("Title", "Otter ".repeat(20));
   await preview.fillField("Time", "25:00");

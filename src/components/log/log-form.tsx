@@ -15,6 +15,9 @@ import { LocationField } from "./location-field";
 import { LogContentPanel } from "./log-content-panel";
 import { ObservedAtFields } from "./observed-at-fields";
 
+// Fits "Vegetation", the longest category.
+const MIN_CATEGORY_WIDTH = 80;
+
 interface Props {
   content: RecordFormContent<LogFields>;
 }
@@ -51,6 +54,7 @@ export function LogForm({ content }: Props) {
             <ChoiceGrid
               label={t("log.category")}
               options={categoryOptions}
+              minStackedWidth={MIN_CATEGORY_WIDTH}
               value={field.value}
               onChange={field.onChange}
             />

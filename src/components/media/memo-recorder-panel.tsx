@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
@@ -24,6 +25,8 @@ export function MemoRecorderPanel({ recording, onStop }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { durationS, levels } = useMemoProgress(recording);
+  // The automatic screen lock would send the app to the background, which ends the memo.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const textStyle = { color: colors.onTertiaryContainer };
   return (
     <View style={[styles.panel, { backgroundColor: colors.tertiaryContainer }]}>

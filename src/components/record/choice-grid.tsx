@@ -20,15 +20,27 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** The width that the longest option needs at the default text size. */
   minOptionWidth?: number;
+  /** The same with the icon above the label. When given, a narrow grid stacks its options before it drops a column. */
+  minStackedWidth?: number;
 }
 
 /** A choice of one log category or zone kind, in as many columns as the width and the text size allow. */
-export function ChoiceGrid<Value>({ label, options, value, onChange, minOptionWidth = 112 }: Props<Value>) {
+export function ChoiceGrid<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  minOptionWidth = 112,
+  minStackedWidth = Infinity,
+}: Props<Value>) {
   const { colors } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const gridWidth = measuredWidth ?? windowWidth - 4 * SPACING.md + 2 * SPACING.xs;
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, Math.floor(gridWidth / (minOptionWidth * fontScale))));
+  const countColumns = (optionWidth: number) =>
+    Math.max(1, Math.min(MAX_COLUMN_COUNT, Math.floor(gridWidth / (optionWidth * fontScale))));
+  const isStacked = countColumns(minStackedWidth) > countColumns(minOptionWidth);
+  const columnCount = countColumns(isStacked ? minStackedWidth : minOptionWidth);
   return (
     <View
       role="radiogroup"
@@ -50,6 +62,7 @@ export function ChoiceGrid<Value>({ label, options, value, onChange, minOptionWi
             }}
             style={[
               styles.option,
+              isStacked && styles.stackedOption,
               // Rounded down, or rounding to pixels could wrap the last column.
               { width: `${Math.floor(1000 / columnCount) / 10}%` },
               isSelected && { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
@@ -78,5 +91,6 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: BORDER_RADIUS,
   },
+  stackedOption: { flexDirection: "column", gap: 2, paddingLeft: 0, paddingVertical: SPACING.xs },
   label: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
 });

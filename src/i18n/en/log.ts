@@ -36,7 +36,7 @@ export const log = {
     none: "No position yet",
     noneHint: "Wait for GPS, or type it",
     noAccessHint: "Type it, or long-press the map",
-    required: "Wait for GPS, or type the position.",
+    required: "Add a position: type it, or use the GPS.",
     notMeasured: "No GPS accuracy",
     edit: "Edit position",
     type: "Type",

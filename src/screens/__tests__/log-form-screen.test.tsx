@@ -133,7 +133,7 @@ describe("position", () => {
 
     await pressButton("Save");
 
-    expect(await screen.findByText("Wait for GPS, or type the position.")).toBeOnTheScreen();
+    expect(await screen.findByText("Add a position: type it, or use the GPS.")).toBeOnTheScreen();
   });
 
   it("uses an old fix on request", async () => {

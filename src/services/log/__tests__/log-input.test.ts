@@ -51,7 +51,7 @@ describe("limits", () => {
       "species.speciesName: Use at most 200 characters",
       { category: "insect", species: createSpecies("a".repeat(201)) },
     ],
-    ["location: Wait for GPS, or type the position.", { location: null }],
+    ["location: Add a position: type it, or use the GPS.", { location: null }],
   ])("reports %s", (expectedError, fields) => {
     expect(listErrors(fields)).toEqual([expectedError]);
   });
