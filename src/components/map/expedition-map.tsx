@@ -15,6 +15,9 @@ import { ClusterSheet } from "./cluster-sheet";
 import { InteractiveMap } from "./interactive-map";
 import { MapButton } from "./map-button";
 
+// A smaller zoom would look like no response, so the cluster's logs are listed instead.
+const MIN_EXPANSION_ZOOM_DELTA = 0.25;
+
 interface Props {
   expedition: Expedition;
   content: MapContent;
@@ -34,7 +37,7 @@ export function ExpeditionMap({ expedition, content, insets, selectedId, onSelec
   function openCluster(cluster: ClusterMarker) {
     const bounds = getClusterExpansionBounds(cluster, map.camera.zoom);
     const target = bounds && fitCamera(bounds, map, MAX_ZOOM);
-    if (target && target.zoom > map.camera.zoom) map.moveTo(target);
+    if (target && target.zoom - map.camera.zoom >= MIN_EXPANSION_ZOOM_DELTA) map.moveTo(target);
     else setListedCluster(cluster);
   }
 
