@@ -1,6 +1,6 @@
-import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-import type { DatabaseProvider } from "@/data/services/database-provider";
+import type { DatabaseConnection, DatabaseProvider } from "@/data/services/database-provider";
 import { createSqliteConnection } from "@/platform/sqlite-connection";
 
 import type { BrowserFileStore } from "./browser-file-store";
@@ -23,6 +23,20 @@ export function createBrowserDatabaseProvider(fileStore: BrowserFileStore): Data
       const database = await deserializeDatabaseAsync(new Uint8Array(await fileStore.getBlob(path).arrayBuffer()));
       await database.execAsync("PRAGMA query_only=ON");
       return createSqliteConnection(database);
+    },
+  };
+}
+
+/** Opens an in-memory database that replaces the stored one when it is closed. Each commit to a browser's file is slow. */
+export async function openSeedConnection(): Promise<DatabaseConnection> {
+  const sourceDatabase = await openDatabaseAsync(":memory:", { useNewConnection: true });
+  return {
+    ...createSqliteConnection(sourceDatabase),
+    async close() {
+      const destDatabase = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+      await backupDatabaseAsync({ sourceDatabase, destDatabase });
+      await destDatabase.closeAsync();
+      await sourceDatabase.closeAsync();
     },
   };
 }

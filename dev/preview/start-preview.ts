@@ -1,7 +1,7 @@
 import type { AppServices } from "@/data/services/app-services";
 import { registerLocationHandler } from "@/services/register-location-handler";
 import { AdjustableClock } from "@dev/fakes/adjustable-clock";
-import { createBrowserDatabaseProvider } from "@dev/fakes/browser-database-provider";
+import { createBrowserDatabaseProvider, openSeedConnection } from "@dev/fakes/browser-database-provider";
 import { browserFilePicker } from "@dev/fakes/browser-file-picker";
 import { BrowserFileStore } from "@dev/fakes/browser-file-store";
 import { createBrowserMemoPlayer } from "@dev/fakes/browser-memo-player";
@@ -51,8 +51,9 @@ export async function startPreview(): Promise<AppServices> {
   };
 
   if (pendingDataset) {
-    const faultlessServices = { ...services, databaseProvider: browserDatabaseProvider, fileStore: browserFileStore };
-    await storeDataset(faultlessServices, pendingDataset);
+    // The simulated faults do not apply to seeding.
+    const databaseProvider = { ...browserDatabaseProvider, open: openSeedConnection };
+    await storeDataset({ ...services, databaseProvider, fileStore: browserFileStore }, pendingDataset);
   }
 
   registerLocationHandler(services);

@@ -36,6 +36,7 @@
     /* A short screen has no notch, and so nearly square corners. */
     --screen-radius: clamp(12px, 100vh - 716px, 42px);
 
+    position: relative;
     flex: none;
     padding: 10px;
     border-radius: calc(var(--screen-radius) + 10px);
@@ -43,6 +44,16 @@
     box-shadow:
       0 0 0 1.5px #4f5b55,
       0 24px 60px rgb(0 0 0 / 30%);
+  }
+
+  /* Covers the corners, where Chromium does not clip the blended status bar. */
+  .bezel::after {
+    content: "";
+    position: absolute;
+    inset: 0;
+    border: 10px solid #0a0d0c;
+    border-radius: inherit;
+    pointer-events: none;
   }
 
   iframe {
