@@ -94,8 +94,7 @@ async function exportDemoToPath(format: ExportFormat): Promise<string> {
 
 /** GDAL keeps the altitudes of KML and GPX as third values, and gives 0 to a KML position without one. */
 function readFlatFeatures(path: string, layerName: string): Feature[] {
-  const output = runTool("ogr2ogr", ["-f", "GeoJSON", "-dim", "XY", "/vsistdout/", path, layerName]);
-  return (JSON.parse(output) as { features: Feature[] }).features;
+  return readGdalFeatures(path, layerName, ["-dim", "XY"]);
 }
 
 describe("GDAL", () => {
@@ -221,11 +220,11 @@ describe("Python's zipfile", () => {
 
 describeWithFixtures("xmllint", () => {
   it.each([
-    ["gpx", "gpx11.xsd", exportToPath],
-    ["gpx", "gpx11.xsd", exportDemoToPath],
-    ["kml", "kml22gx.xsd", exportToPath],
-    ["kml", "kml22gx.xsd", exportDemoToPath],
-  ] as const)("validates logs and trails as %s against %s (%p)", async (format, schemaName, createFile) => {
+    ["a log and a trail with edge cases", "gpx", "gpx11.xsd", exportToPath],
+    ["the demo survey", "gpx", "gpx11.xsd", exportDemoToPath],
+    ["a log and a trail with edge cases", "kml", "kml22gx.xsd", exportToPath],
+    ["the demo survey", "kml", "kml22gx.xsd", exportDemoToPath],
+  ] as const)("validates %s as %s against %s", async (_name, format, schemaName, createFile) => {
     const path = await createFile(format);
 
     expect(() =>

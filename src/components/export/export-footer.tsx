@@ -15,27 +15,36 @@ interface Props {
   control: ExportControl;
   /** Why the chosen scope and format cannot be exported. */
   scopeProblem: string | null;
+  /** What the chosen format leaves out. */
+  formatLimits: string | null;
 }
 
-function ExportStatus({ control, scopeProblem }: Props) {
+function ExportNotice({ control: { errorMessage, result }, scopeProblem, formatLimits }: Props) {
+  if (scopeProblem !== null) return <Notice tone="warning" message={scopeProblem} />;
+  if (errorMessage !== null) return <Notice tone="error" message={errorMessage} />;
+  if (result?.skippedMedia.length) return <SkippedMediaNotice skippedMedia={result.skippedMedia} />;
+  return formatLimits !== null && <Notice tone="info" message={formatLimits} />;
+}
+
+function ExportStatus(props: Props) {
+  const { control, scopeProblem, formatLimits } = props;
   const { isRunning, progress, result, errorMessage } = control;
   if (isRunning) return <ExportProgressPanel progress={progress} onCancel={control.cancel} />;
-  if (scopeProblem === null && errorMessage === null && result === null) return null;
+  if ((scopeProblem ?? errorMessage ?? result ?? formatLimits) === null) return null;
   return (
     <View style={styles.outcome}>
       {result && <ExportResultRow result={result} onShare={control.shareAgain} />}
-      {result && result.skippedMedia.length > 0 && <SkippedMediaNotice skippedMedia={result.skippedMedia} />}
-      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-      {scopeProblem !== null && <Notice tone="warning" message={scopeProblem} />}
+      <ExportNotice {...props} />
     </View>
   );
 }
 
 /** Generate keeps its position during an export, so that the second tap of a double tap never lands on Cancel. */
-export function ExportFooter({ control, scopeProblem }: Props) {
+export function ExportFooter(props: Props) {
+  const { control, scopeProblem } = props;
   const { t } = useTranslation();
   return (
-    <FooterBar status={<ExportStatus control={control} scopeProblem={scopeProblem} />}>
+    <FooterBar status={<ExportStatus {...props} />}>
       <Button
         icon="share-variant"
         label={t("exporting.generate")}

@@ -7,7 +7,7 @@ import type { ExportFormat } from "@/data/export-format";
 import type { RecordSelection, RecordType } from "@/data/record-selection";
 import { useExport } from "@/hooks/export/use-export";
 import { useExportSelection } from "@/hooks/export/use-export-selection";
-import { findScopeProblem, resolveScope } from "@/services/export/export-scope";
+import { describeFormatLimits, findScopeProblem, resolveScope } from "@/services/export/export-scope";
 
 import { Screen, ScreenBody } from "../layout/screen";
 import { ExportFooter } from "./export-footer";
@@ -52,9 +52,13 @@ export function ExportForm({ expedition, storedIds }: Props) {
           onChangeIsSelection={setIsSelection}
           onOpenChecklist={setChecklistType}
         />
-        <FormatPanel format={format} scope={scope} isSelection={selection !== null} onChange={setFormat} />
+        <FormatPanel format={format} isSelection={selection !== null} onChange={setFormat} />
       </ScreenBody>
-      <ExportFooter control={exportControl} scopeProblem={findScopeProblem(scope, format)} />
+      <ExportFooter
+        control={exportControl}
+        scopeProblem={findScopeProblem(scope, format)}
+        formatLimits={describeFormatLimits(scope, format)}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function ExportResultRow({ result: { fileName, byteSize }, onShare }: Pro
         <Icon name="check-circle" size={28} colour={colors.primary} />
         <View style={styles.texts}>
           <Text variant="titleSmall">{t("exporting.result.ready", { size: formatByteSize(byteSize) })}</Text>
-          <Text variant="bodySmall" tone="muted">
+          <Text variant="bodySmall" tone="muted" numberOfLines={1} ellipsizeMode="middle">
             {fileName}
           </Text>
         </View>

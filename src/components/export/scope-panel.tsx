@@ -29,11 +29,16 @@ const ScopeStats = memo(function ScopeStats({
     icon: RECORD_TYPE_ICONS[recordType],
     text: t(`common.${recordType}Count`, { count: scope[recordType].length }),
   }));
-  const fileCountText = mediaTotals ? t("common.fileCount", { count: mediaTotals.fileCount }) : "…";
-  const mediaText = mediaTotals?.fileCount
-    ? `${fileCountText} · ${formatByteSize(mediaTotals.byteSize)}`
-    : fileCountText;
-  return <StatList stats={[...(hasRecordCounts ? recordStats : []), { icon: "paperclip", text: mediaText }]} />;
+  const mediaStats = mediaTotals?.fileCount
+    ? [
+        {
+          icon: "paperclip" as const,
+          text: `${t("common.fileCount", { count: mediaTotals.fileCount })} · ${formatByteSize(mediaTotals.byteSize)}`,
+        },
+      ]
+    : [];
+  const stats = hasRecordCounts ? [...recordStats, ...mediaStats] : mediaStats;
+  return stats.length > 0 && <StatList stats={stats} />;
 });
 
 interface Props {

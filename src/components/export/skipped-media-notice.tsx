@@ -45,7 +45,9 @@ export function SkippedMediaNotice({ skippedMedia }: Props) {
             <View key={fileUri} style={styles.row}>
               <Icon name={MEDIA_ICONS[type]} colour={colors.onSurfaceVariant} />
               <View style={styles.texts}>
-                <Text variant="titleSmall">{ownerName}</Text>
+                <Text variant="titleSmall" numberOfLines={2}>
+                  {ownerName}
+                </Text>
                 <Text variant="bodySmall" tone="muted">
                   {t(`exporting.result.${type}.${problem}`)}
                 </Text>

@@ -50,15 +50,15 @@ export class ZipWriter {
     };
     this.zip.add(file);
     await writeContent(async (bytes) => {
+      file.size += bytes.length;
+      if (crc32 === undefined) file.crc = updateCrc32(file.crc, bytes);
       for (let offset = 0; offset < bytes.length; offset += MAX_STORED_BLOCK_BYTES) {
         // fflate's types ask for an ArrayBuffer, but it only passes the view on.
         const block = bytes.subarray(offset, offset + MAX_STORED_BLOCK_BYTES) as Uint8Array<ArrayBuffer>;
-        file.size += block.length;
-        if (crc32 === undefined) file.crc = updateCrc32(file.crc, block);
         file.ondata?.(null, createStoredBlockHeader(block.length, false), false);
         file.ondata?.(null, block, false);
-        await this.writePendingChunks();
       }
+      await this.writePendingChunks();
     });
     file.ondata?.(null, createStoredBlockHeader(0, true), true);
     await this.writePendingChunks();

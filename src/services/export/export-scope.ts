@@ -41,6 +41,16 @@ export function findScopeProblem(scope: RecordSelection, format: ExportFormat): 
   return i18n.t(format === "gpx" ? "exporting.onlyZonesInGpx" : "exporting.onlyTrailsInCsv");
 }
 
+/** Says, in the user's words, what `format` leaves out of `scope` or how it packs it. Null when there is nothing to say. */
+export function describeFormatLimits({ log, zone, trail }: RecordSelection, format: ExportFormat): string | null {
+  const sentences = [
+    format === "gpx" && zone.length > 0 && i18n.t("exporting.zonesOmitted", { count: zone.length }),
+    format === "csv" && trail.length > 0 && i18n.t("exporting.trailsOmitted", { count: trail.length }),
+    format === "csv" && log.length > 0 && zone.length > 0 && i18n.t("exporting.csvArchive"),
+  ];
+  return sentences.filter(Boolean).join(" ") || null;
+}
+
 export async function getScopeMediaTotals(database: Database, scope: RecordSelection): Promise<MediaTotals> {
   const logMedia = await getMediaTotals(database, "log", scope.log);
   const zoneMedia = await getMediaTotals(database, "zone", scope.zone);

@@ -12,7 +12,7 @@ import { toCoordinate } from "@/utils/geo/distance";
 
 import { assertUnchanged, StaleSnapshotError } from "./stale-snapshot-error";
 
-const PAGE_POINT_COUNT = 1000;
+const PAGE_POINT_COUNT = 2000;
 
 type PlannedPage = PointPage & PointRangeSummary;
 

@@ -15,7 +15,14 @@ export function runTool(command: string, commandArguments: readonly string[], in
 }
 
 /** Reads one layer with GDAL. `path` may point into an archive: `/vsizip/<archive path>/<entry name>`. */
-export function readGdalFeatures(path: string, layerName?: string): Feature[] {
-  const output = runTool("ogr2ogr", ["-f", "GeoJSON", "/vsistdout/", path, ...(layerName ? [layerName] : [])]);
+export function readGdalFeatures(path: string, layerName?: string, options: readonly string[] = []): Feature[] {
+  const output = runTool("ogr2ogr", [
+    "-f",
+    "GeoJSON",
+    ...options,
+    "/vsistdout/",
+    path,
+    ...(layerName ? [layerName] : []),
+  ]);
   return (JSON.parse(output) as FeatureCollection).features;
 }

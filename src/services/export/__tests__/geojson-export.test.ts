@@ -297,14 +297,14 @@ it("cuts a trail at the antimeridian and keeps its point values aligned", async 
 });
 
 it("finds an antimeridian crossing that falls between two pages of points", async () => {
-  const path = [...Array<Position>(1000).fill({ lat: 0, lon: -179 }), { lat: 2, lon: 179 }];
+  const path = [...Array<Position>(2000).fill({ lat: 0, lon: -179 }), { lat: 2, lon: 179 }];
 
   const feature = await exportTrail([path]);
 
   expect(feature?.geometry).toEqual({
     type: "MultiLineString",
     coordinates: [
-      [...Array<number[]>(1000).fill([-179, 0]), [-180, 1]],
+      [...Array<number[]>(2000).fill([-179, 0]), [-180, 1]],
       [
         [180, 1],
         [179, 2],
@@ -314,7 +314,7 @@ it("finds an antimeridian crossing that falls between two pages of points", asyn
 });
 
 it("keeps every point of a trail that spans several pages, in order", async () => {
-  const path = Array.from({ length: 2500 }, (_, index) => ({ lat: index / 1000, lon: 14 }));
+  const path = Array.from({ length: 4500 }, (_, index) => ({ lat: index / 1000, lon: 14 }));
 
   const feature = await exportTrail([path]);
 
