@@ -91,6 +91,12 @@ describeWithFixtures("files from other tools", () => {
     expect(trails.reduce((sum, { distanceM }) => sum + distanceM, 0).toFixed(1)).toBe(expectedDistanceM);
   });
 
+  it("reads the duration of a memo in a KMZ", async () => {
+    const { media } = await importSample("locusmap_points_with_photo.kmz");
+
+    expect(media.find(({ type }) => type === "audio")?.durationS).toBeCloseTo(1.0, 1);
+  });
+
   it("lists the hole of a polygon", async () => {
     const { issues } = await importSample("google_earth_samples.kml");
 

@@ -1,24 +1,25 @@
 import { useTranslation } from "react-i18next";
 
 import { useExpedition } from "@/hooks/expedition/use-expedition";
-import type { ImportResult } from "@/services/import/prepared-import";
+import type { ImportResult, PreparedImport } from "@/services/import/prepared-import";
 
 import { Button } from "../control/button";
 import { Panel } from "../layout/panel";
 import { ScreenBody } from "../layout/screen";
+import { MiniMap } from "../map/mini-map";
 import { ImportCountRow } from "./import-count-row";
 import { ImportFooter } from "./import-footer";
 import { ImportHeading } from "./import-heading";
 import { IssuePanels } from "./issue-panels";
 
 interface Props {
-  isRestore: boolean;
+  prepared: PreparedImport;
   result: ImportResult;
   onOpenSummary: () => void;
   onChooseFile: () => void;
 }
 
-export function ImportDone({ isRestore, result, onOpenSummary, onChooseFile }: Props) {
+export function ImportDone({ prepared: { content, preview }, result, onOpenSummary, onChooseFile }: Props) {
   const { t } = useTranslation();
   const expedition = useExpedition(result.expeditionId).data;
   return (
@@ -26,10 +27,11 @@ export function ImportDone({ isRestore, result, onOpenSummary, onChooseFile }: P
       <ScreenBody>
         <ImportHeading
           icon="check"
-          title={t(isRestore ? "importing.done.restoreTitle" : "importing.done.importTitle")}
+          title={t(content.type === "backup" ? "importing.done.restoreTitle" : "importing.done.importTitle")}
           message={expedition?.name ?? ""}
         />
         <Panel>
+          <MiniMap {...preview.overlays} height={140} />
           <ImportCountRow counts={result.counts} />
         </Panel>
         <IssuePanels issues={result.damagedMedia} />

@@ -67,7 +67,7 @@ export function ImportStepContent({ flow }: { flow: ReturnType<typeof useImport>
     case "done":
       return (
         <ImportDone
-          isRestore={step.prepared.content.type === "backup"}
+          prepared={step.prepared}
           result={step.result}
           onOpenSummary={() =>
             navigation.dispatch(StackActions.replace("ExpeditionSummary", { expeditionId: step.result.expeditionId }))

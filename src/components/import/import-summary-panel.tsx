@@ -11,6 +11,7 @@ import { Text } from "../display/text";
 import { Panel } from "../layout/panel";
 import { MiniMap } from "../map/mini-map";
 import { ImportCountRow } from "./import-count-row";
+import { IssueBadges } from "./issue-badges";
 
 /** What the file holds: its name and dates, a map and the counts. */
 export function ImportSummaryPanel({ prepared: { content, preview } }: { prepared: PreparedImport }) {
@@ -39,6 +40,7 @@ export function ImportSummaryPanel({ prepared: { content, preview } }: { prepare
             {t("importing.preview.backupOf", { time: formatDateTime(backupTime, clock.getUtcOffsetMin(backupTime)) })}
           </Text>
         )}
+        <IssueBadges issues={preview.issues} />
       </View>
       {counts.log + counts.zone + counts.trail > 0 && <MiniMap {...overlays} />}
       <ImportCountRow counts={counts} />

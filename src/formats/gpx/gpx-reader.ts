@@ -63,6 +63,7 @@ function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeatu
 /** Reads GPX 1.0 and 1.1, with their elements in any order. */
 export async function readGpx(text: string, checkpoint: ProgressCheckpoint): Promise<SourceDocument> {
   const features: SourceFeature[] = [];
+  const routePointNames: string[] = [];
   let points: SourcePoint[] = [];
   let segments: SourcePoint[][] = [];
 
@@ -76,8 +77,11 @@ export async function readGpx(text: string, checkpoint: ProgressCheckpoint): Pro
   function consumeElement(element: XmlElement): boolean {
     switch (element.name) {
       case "trkpt":
-      case "rtept":
         points.push(readTrackPoint(element));
+        return true;
+      case "rtept":
+        points.push(readPosition(element));
+        routePointNames.push(getChildText(element, "name"));
         return true;
       case "trkseg":
         segments.push(takePoints());
@@ -87,9 +91,13 @@ export async function readGpx(text: string, checkpoint: ProgressCheckpoint): Pro
         features.push(readFeature(element, { type: "track", segments: [...segments, takePoints()] }));
         segments = [];
         return true;
-      case "rte":
-        features.push(readFeature(element, { type: "line", points: takePoints() }));
+      case "rte": {
+        const route = readFeature(element, { type: "line", points: takePoints() });
+        const names = routePointNames.splice(0).filter((name) => name !== "");
+        route.properties.push(["via", names.join("; ")]);
+        features.push(route);
         return true;
+      }
       case "wpt":
         features.push(readFeature(element, { type: "point", point: readPosition(element) }));
         return true;

@@ -59,6 +59,11 @@ export class FeatureFields {
     return [...new Set(properties.map(({ value }) => value))];
   }
 
+  /** The field's values that have not been taken. */
+  listOpenValues(field: FieldName): string[] {
+    return this.propertiesByField[field]?.filter((property) => this.isOpen(property)).map(({ value }) => value) ?? [];
+  }
+
   /** One `name: value` line for each property that was not taken. */
   listRemainingLines(): string[] {
     return this.properties

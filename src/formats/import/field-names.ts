@@ -16,6 +16,7 @@ const FIELD_NAMES = {
     "plot",
     "locationname",
   ],
+  identifier: ["plotid", "siteid", "stationid", "pointid", "code", "id"],
   notes: ["notes", "note", "description", "desc", "comments", "comment", "cmt", "remarks", "occurrenceremarks"],
   category: ["category", "kind", "type"],
   dateTime: [
@@ -49,7 +50,7 @@ const FIELD_NAMES = {
 
 /** In the app's own exports, these repeat another field or describe the stored record. */
 const REDUNDANT_EXPORT_NAMES = new Set(
-  "id expeditionid name title description type time when begin end localtime lat lon geometrytype areaha lengthm distancem state folder".split(
+  "id expeditionid name title description type observedat time when begin end localtime lat lon geometrytype areaha lengthm distancem state folder".split(
     " ",
   ),
 );

@@ -14,7 +14,7 @@ import type { FieldName } from "./field-names";
 import type { PlannedLog, RecordContext } from "./import-plan";
 import { parseDecimal } from "./parse-decimal";
 import { takeMedia } from "./record-media";
-import { takeTitleAndNotes } from "./record-text";
+import { getDefaultTitle, takeTitleAndNotes } from "./record-text";
 import { takeInstant, takeRecordTime } from "./record-time";
 import type { SourcePoint } from "./source-feature";
 
@@ -83,6 +83,9 @@ export function planLog(record: RecordContext, { lat, lon, altitudeM }: SourcePo
   const updatedAt = takeInstant(record, "updatedAt") ?? record.document.importedAt;
   const media = takeMedia(record);
   const speciesTitle = categoryFields.speciesCommonName ?? categoryFields.speciesName;
-  const { title, notes } = takeTitleAndNotes(record, speciesTitle ?? getCategoryLabel(category));
+  const { title, notes } = takeTitleAndNotes(
+    record,
+    speciesTitle ?? getDefaultTitle(record, getCategoryLabel(category)),
+  );
   return { category, title, notes, lat, lon, accuracyM, observedAt, utcOffsetMin, updatedAt, media, ...categoryFields };
 }

@@ -15,7 +15,7 @@ import type { PlannedZone, RecordContext } from "./import-plan";
 import { reportInvalidPosition } from "./invalid-position";
 import type { ProgressCheckpoint } from "./progress-checkpoint";
 import { takeMedia } from "./record-media";
-import { takeTitleAndNotes } from "./record-text";
+import { getDefaultTitle, takeTitleAndNotes } from "./record-text";
 import { takeInstant, takeRecordTime } from "./record-time";
 import { isValidPosition, type SourcePoint } from "./source-feature";
 
@@ -64,7 +64,7 @@ export async function planZone(
   const { instant: createdAt, utcOffsetMin } = takeRecordTime(record);
   const updatedAt = takeInstant(record, "updatedAt") ?? record.document.importedAt;
   const media = takeMedia(record);
-  const { title: name, notes } = takeTitleAndNotes(record, getKindLabel(kind));
+  const { title: name, notes } = takeTitleAndNotes(record, getDefaultTitle(record, getKindLabel(kind)));
   const colour = statedColour ?? ZONE_KIND_STYLES[kind].colour;
   return { kind, name, notes, colour, ...shape, ...measureShape(shape), createdAt, utcOffsetMin, updatedAt, media };
 }

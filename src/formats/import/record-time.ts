@@ -18,7 +18,7 @@ function takeParsedTime({ fields, document: { dateOrder } }: RecordContext): Par
     dateText === "" ? null : fields.take("time", (text) => parseTime(`${dateText} ${text}`, dateOrder));
   if (combinedTime) return fields.take("dateTime", () => combinedTime);
   const parse = (text: string) => parseTime(text, dateOrder);
-  return fields.take("dateTime", parse) ?? fields.take("time", parse);
+  return fields.take("time", parse) ?? fields.take("dateTime", parse);
 }
 
 export function takeUtcOffsetMin({ fields }: RecordContext): number | null {
@@ -35,6 +35,9 @@ export function takeRecordTime(record: RecordContext): RecordTime {
     record.report(text === "" ? "timeMissing" : "timeUnreadable", text);
     return { instant: importedAt, utcOffsetMin: clock.getUtcOffsetMin(importedAt) };
   }
+
+  const [unreadTimeOfDay] = record.fields.listOpenValues("time");
+  if (unreadTimeOfDay !== undefined) record.report("valueInNotes", unreadTimeOfDay);
 
   const { wallClockMs, zone } = time;
   if (typeof zone === "number")

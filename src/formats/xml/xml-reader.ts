@@ -12,7 +12,7 @@ const START_TAG_PATTERN =
   /<([^\s/<>"'=\d][^\s/<>]*)([\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*)?>(?:([^<]*)<\/\1>)?/y;
 
 /** Free text, in which tools leave HTML and stray angle brackets unescaped. */
-const FREE_TEXT_ELEMENTS = new Set(["name", "desc", "cmt", "description"]);
+const FREE_TEXT_ELEMENTS = new Set(["name", "desc", "cmt", "description", "value"]);
 
 /** A resumable parser: the DOM libraries parse a whole document in one task, which takes seconds on a phone. */
 class XmlParser {

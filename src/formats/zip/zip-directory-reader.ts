@@ -4,6 +4,7 @@ import type { RangeReader } from "@/data/services/file-store";
 
 import { MAX_ARCHIVE_ENTRY_COUNT } from "../import/limits";
 import type { ProgressCheckpoint } from "../import/progress-checkpoint";
+import { readView } from "../import/read-view";
 import { createRefusal } from "../import/refusal";
 
 // Offsets and signatures are those of PKWARE's APPNOTE.TXT, section 4.3.
@@ -34,11 +35,6 @@ export interface ZipEntry {
 
 /** The files of an archive, by name. */
 export type ZipDirectory = ReadonlyMap<string, ZipEntry>;
-
-export async function readView(reader: RangeReader, offset: number, length: number): Promise<DataView> {
-  const bytes = offset < reader.byteSize ? await reader.read(offset, length) : new Uint8Array();
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
 
 /** True when the file starts with a local header, or with the end record of an empty archive. */
 export async function hasZipSignature(reader: RangeReader): Promise<boolean> {

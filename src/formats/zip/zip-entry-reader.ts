@@ -5,8 +5,9 @@ import { UserFacingError } from "@/data/user-facing-error";
 import { i18n } from "@/i18n";
 import { updateCrc32 } from "@/utils/crc32";
 
+import { readView } from "../import/read-view";
 import type { ByteStream } from "../import/text-reader";
-import { LOCAL_HEADER_SIGNATURE, readView, type ZipEntry } from "./zip-directory-reader";
+import { LOCAL_HEADER_SIGNATURE, type ZipEntry } from "./zip-directory-reader";
 
 const LOCAL_HEADER_BYTES = 30;
 const STORED_METHOD = 0;

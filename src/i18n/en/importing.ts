@@ -46,6 +46,8 @@ export const importing = {
   issueList: {
     skipped: "Skipped",
     changed: "Changed",
+    skipCount: "{{number, number}} skipped",
+    changeCount: "{{number, number}} changed",
     showMore: "Show more ({{remainingCount, number}} left)",
   },
   refused: {

@@ -119,6 +119,19 @@ it("asks before leaving a running import", async () => {
   expect(await screen.findByText("Stop the import?")).toBeOnTheScreen();
 });
 
+it("withdraws the question when the import ends meanwhile", async () => {
+  const file = { ...SPRINGS };
+  await previewSprings(file);
+  const resume = holdNextRead(file);
+  await pressButton("Import");
+  await pressButton("Back");
+
+  resume();
+  await screen.findByText("Import complete");
+
+  expect(screen.queryByText("Stop the import?")).toBeNull();
+});
+
 it("releases the picked file when the screen is left", async () => {
   const release = jest.fn(() => Promise.resolve());
   await previewSprings({ ...SPRINGS, release });

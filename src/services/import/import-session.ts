@@ -1,7 +1,5 @@
-import type { Media } from "@/data/entities/media";
 import type { ImportIssue } from "@/data/import-issue";
 import type { RangeReader } from "@/data/services/file-store";
-import { insertMedia } from "@/database/repositories/media-repository";
 import type { WorkCheckpoint } from "@/formats/import/progress-checkpoint";
 import type { ZipEntry } from "@/formats/zip/zip-directory-reader";
 import { DamagedEntryError, streamZipEntry } from "@/formats/zip/zip-entry-reader";
@@ -38,22 +36,22 @@ async function extractEntry(
   }
 }
 
-/** Copies `entry` to `media.fileUri`, which must not exist, and then inserts the row. A damaged entry is skipped and listed. */
-export async function storeMedia(
+/** Copies `entry` to `path`, which must not exist. Returns false for a damaged entry, which it lists and leaves out. */
+export async function extractMedia(
   session: ImportSession,
-  media: Media,
   entry: ZipEntry,
+  path: string,
   ownerName: string,
-): Promise<void> {
-  session.createdPaths.push(media.fileUri);
+): Promise<boolean> {
+  await session.checkpoint();
+  session.createdPaths.push(path);
   try {
-    await extractEntry(session, entry, media.fileUri);
+    await extractEntry(session, entry, path);
+    return true;
   } catch (error) {
     if (!(error instanceof DamagedEntryError)) throw error;
-    await session.fileStore.delete(media.fileUri);
+    await session.fileStore.delete(path);
     session.damagedMedia.push({ reason: "mediaDamaged", item: { name: ownerName }, detail: entry.name });
-    return;
+    return false;
   }
-  await insertMedia(session.database, [media]);
-  await session.checkpoint();
 }

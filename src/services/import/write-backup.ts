@@ -3,6 +3,7 @@ import type { Media } from "@/data/entities/media";
 import type { TrackPoint, TrailSegment } from "@/data/entities/trail";
 import { endTrailAtLastPoint, insertEmptySegments } from "@/database/repositories/import-repository";
 import { insertLogs } from "@/database/repositories/log-repository";
+import { insertMedia } from "@/database/repositories/media-repository";
 import { insertTrail } from "@/database/repositories/trail-repository";
 import { insertZones } from "@/database/repositories/zone-repository";
 import { BackupTableReader, findMediaEntry, type Backup } from "@/formats/backup/backup-reader";
@@ -10,7 +11,7 @@ import { getFileExtension } from "@/formats/import/record-media";
 import { createRefusal } from "@/formats/import/refusal";
 import { createId } from "@/utils/create-id";
 
-import { storeMedia, type ImportSession } from "./import-session";
+import { extractMedia, type ImportSession } from "./import-session";
 import { SegmentWriter } from "./segment-writer";
 
 type SegmentKey = Pick<TrailSegment, "trailId" | "segment">;
@@ -84,7 +85,10 @@ class BackupRestorer {
         // The preview has listed it.
         if (typeof entry === "string") continue;
         const owner = this.getRecord(media.ownerId);
-        await storeMedia(this.session, { ...(await this.adoptMedia(media)), ownerId: owner.id }, entry, owner.name);
+        const storedMedia = { ...(await this.adoptMedia(media)), ownerId: owner.id };
+        if (await extractMedia(this.session, entry, storedMedia.fileUri, owner.name)) {
+          await insertMedia(this.session.database, [storedMedia]);
+        }
       }
     });
   }

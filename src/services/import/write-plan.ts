@@ -5,18 +5,29 @@ import { trailSchema } from "@/data/entities/trail";
 import { zoneSchema } from "@/data/entities/zone";
 import { insertEmptySegments } from "@/database/repositories/import-repository";
 import { insertLogs } from "@/database/repositories/log-repository";
+import { insertMedia } from "@/database/repositories/media-repository";
 import { insertTrail } from "@/database/repositories/trail-repository";
 import { insertZones } from "@/database/repositories/zone-repository";
+import { readAudioDurationS } from "@/formats/audio/duration-reader";
 import type { ImportPlan, PlannedLog, PlannedMedia, PlannedTrail, PlannedZone } from "@/formats/import/import-plan";
 import { chunkArray } from "@/utils/chunk-array";
 import { createId } from "@/utils/create-id";
 
-import { storeMedia, type ImportSession } from "./import-session";
+import { extractMedia, type ImportSession } from "./import-session";
 import { SegmentWriter } from "./segment-writer";
 
 const LOG_BATCH_SIZE = 100;
 const ZONE_BATCH_SIZE = 10;
 const POINT_BATCH_SIZE = 500;
+
+async function readDurationS({ fileStore }: ImportSession, path: string, extension: string): Promise<number | null> {
+  const reader = await fileStore.openReader(path);
+  try {
+    return await readAudioDurationS(reader, extension);
+  } finally {
+    await reader.close();
+  }
+}
 
 async function writeMedia(
   session: ImportSession,
@@ -26,10 +37,11 @@ async function writeMedia(
 ) {
   for (const [sortIndex, { type, extension, entry }] of planned.entries()) {
     const id = createId();
-    const file = { fileUri: `${MEDIA_DIRECTORY}/${id}.${extension}`, byteSize: entry.byteSize, crc32: entry.crc32 };
-    const dimensions = { durationS: null, width: null, height: null };
-    const media = { id, type, sortIndex, createdAt: session.clock.now(), ...owner, ...file, ...dimensions };
-    await storeMedia(session, media, entry, ownerName);
+    const fileUri = `${MEDIA_DIRECTORY}/${id}.${extension}`;
+    if (!(await extractMedia(session, entry, fileUri, ownerName))) continue;
+    const durationS = type === "audio" ? await readDurationS(session, fileUri, extension) : null;
+    const file = { fileUri, byteSize: entry.byteSize, crc32: entry.crc32, durationS, width: null, height: null };
+    await insertMedia(session.database, [{ id, type, sortIndex, createdAt: session.clock.now(), ...owner, ...file }]);
   }
 }
 

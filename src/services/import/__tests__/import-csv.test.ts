@@ -75,6 +75,12 @@ describe("CSV fields", () => {
     ]);
   });
 
+  it("titles a row without a name by its ID", async () => {
+    const { logs } = await planImport("Plot ID,lat,lon\nP12,46,14");
+
+    expect(logs[0]?.title).toBe("Waypoint P12");
+  });
+
   it("lists a species without a category", async () => {
     const { reasons } = await planImport("lat,lon,species\n46,14,Lutra lutra");
 
@@ -111,6 +117,12 @@ describe("CSV dates", () => {
       logs: [{ observedAt: Date.parse("2026-05-14T20:41:00Z"), notes: "" }],
       reasons: ["timeZoneAssumed"],
     });
+  });
+
+  it("lists a time of day that cannot be read", async () => {
+    const { issues } = await planImport("lat,lon,date,time\n46,14,2026-05-14,dusk");
+
+    expect(issues).toContainEqual(expect.objectContaining({ reason: "valueInNotes", detail: "dusk" }));
   });
 
   it("keeps a written UTC offset", async () => {

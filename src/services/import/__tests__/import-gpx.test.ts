@@ -182,6 +182,14 @@ it("imports a GPX route as a corridor", async () => {
   ]);
 });
 
+it("keeps the names of a route's points in the notes", async () => {
+  const { zones } = await planImport(
+    '<gpx><rte><rtept lat="46" lon="14"><name>Ford</name></rtept><rtept lat="47" lon="14"><name>Hut</name></rtept></rte></gpx>',
+  );
+
+  expect(zones[0]?.notes).toBe("via: Ford; Hut");
+});
+
 it("names a new expedition after the document and dates it by its records", async () => {
   const { preview } = await planImport(
     `<gpx><metadata><name>Karst</name></metadata><wpt lat="46" lon="14">${TIME}</wpt></gpx>`,
