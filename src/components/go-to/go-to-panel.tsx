@@ -7,6 +7,7 @@ import { useLocationAccess } from "@/hooks/location/use-location-access";
 import { useSettings } from "@/hooks/use-settings";
 import type { Destination } from "@/services/go-to/destination";
 import { getGuidance, isArea } from "@/services/go-to/guidance";
+import { canLocate } from "@/services/recording/location-monitor";
 import { formatQuantity, getLength } from "@/utils/format/measurements";
 import { getCompassPoint } from "@/utils/geo/bearing";
 
@@ -27,7 +28,7 @@ function DestinationPanel({ destination }: { destination: Destination }) {
   const hasArrived = useArrival(destination, fix);
   const { name } = destination;
 
-  if (access && (access.permission !== "granted" || !access.areServicesEnabled)) {
+  if (access && !canLocate(access)) {
     return <GuidanceStatus name={name} status="noAccess" />;
   }
   if (!fix) return <GuidanceStatus name={name} status="noFix" />;
