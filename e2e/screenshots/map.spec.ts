@@ -67,3 +67,24 @@ test("no expedition, then an empty one", async ({ page, preview, takeScreenshot 
   await waitForStillMap(page);
   await takeScreenshot("map-empty");
 });
+
+test("logs at one spot", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.queryDatabase("UPDATE log SET lat = 45.776, lon = 14.36");
+  await preview.relaunch();
+  await preview.openTab("Map");
+  await tapMarker(page, getMarker(page, /^Group of/));
+  await expect(page.getByRole("button", { name: /^Open / }).first()).toBeVisible();
+  await takeScreenshot("map-cluster-list");
+});
+
+test("loading", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await page
+    .getByRole("button", { name: /^More for/ })
+    .first()
+    .waitFor();
+  await preview.setOptions({ database: "stalled" });
+  await preview.openTab("Map");
+  await takeScreenshot("map-loading");
+});

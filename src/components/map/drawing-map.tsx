@@ -1,6 +1,5 @@
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { mapTabCameraAtom } from "@/atoms/map-atoms";
 import type { ZoneShape } from "@/data/entities/zone";
@@ -49,22 +48,20 @@ export function DrawingMap({ expeditionId, shape, colour, hiddenZoneId, insets, 
   }, [shape, drag, colour, map.viewport]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <InteractiveMap
-        map={map}
-        shape={visibleShape}
-        onPress={(position) => {
-          // The map must not move between two taps.
-          map.setMode("free");
-          onAddVertex(position);
-        }}
-        onVertexDrag={(index, position) => setDrag({ index, position })}
-        onVertexDragEnd={(index, position) => {
-          map.setMode("free");
-          setDrag(null);
-          onMoveVertex(index, position);
-        }}
-      />
-    </View>
+    <InteractiveMap
+      map={map}
+      shape={visibleShape}
+      onPress={(position) => {
+        // The map must not move between two taps.
+        map.setMode("free");
+        onAddVertex(position);
+      }}
+      onVertexDrag={(index, position) => setDrag({ index, position })}
+      onVertexDragEnd={(index, position) => {
+        map.setMode("free");
+        setDrag(null);
+        onMoveVertex(index, position);
+      }}
+    />
   );
 }
