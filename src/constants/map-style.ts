@@ -36,11 +36,11 @@ const LIGHT_MAP_COLOURS = {
 };
 
 const DARK_MAP_COLOURS: typeof LIGHT_MAP_COLOURS = {
-  ground: "#212624",
-  majorGridLine: "#353C38",
-  minorGridLine: "#292F2C",
+  ground: "#121715",
+  majorGridLine: "#29312D",
+  minorGridLine: "#1A211E",
   trail: "#F2A462",
-  casing: "#121614",
+  casing: "#090C0B",
   guide: "#7DB4FF",
 };
 

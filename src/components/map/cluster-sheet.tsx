@@ -6,7 +6,7 @@ import { useClusterPreviews } from "@/hooks/map/use-map-previews";
 import { useOpenRecord } from "@/hooks/use-open-record";
 
 import { Button } from "../control/button";
-import { Sheet } from "../dialog/sheet";
+import { Sheet, sheetStyles } from "../dialog/sheet";
 import { QueryContent } from "../status/query-content";
 import { PreviewRow } from "./preview-row";
 
@@ -31,7 +31,11 @@ export function ClusterSheet({ cluster, onDismiss }: Props) {
   }
 
   return (
-    <Sheet title={t("map.cluster.title", { count })} onDismiss={onDismiss}>
+    <Sheet
+      title={t("map.cluster.title", { count })}
+      onDismiss={onDismiss}
+      actions={<Button label={t("common.close")} onPress={onDismiss} style={sheetStyles.action} />}
+    >
       <QueryContent query={query}>
         {(previews) =>
           previews.map((preview) => (

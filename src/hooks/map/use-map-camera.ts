@@ -16,6 +16,9 @@ import type { Bounds } from "@/utils/geo/web-mercator";
 const FOLLOW_SLACK = 40;
 const MIN_FOLLOW_ZOOM = 16;
 
+// In points. The chips float below the top panels, and fitted content stays clear of their first row.
+const CHIP_ROW_HEIGHT = 32;
+
 /** `fit` keeps the bounds in view, `follow` keeps the user in view, and `free` leaves the camera to gestures. */
 export type CameraMode = "fit" | "follow" | "free";
 
@@ -29,12 +32,13 @@ interface Options extends MapFrame {
 
 export function useMapCamera({ initialMode, initialCamera, bounds, position, size, insets }: Options) {
   const frame = { size, insets };
+  const fitFrame = { size, insets: { ...insets, top: insets.top + CHIP_ROW_HEIGHT } };
   const rendererRef = useRef<MapRendererHandle>(null);
   const [mode, setMode] = useState(initialMode);
   const [camera, setCamera] = useState(() => {
     if (initialCamera) return initialCamera;
     if (position && (initialMode === "follow" || !bounds)) return centerCamera(position, WALKING_ZOOM, frame);
-    return bounds ? fitCamera(bounds, frame) : WORLD_CAMERA;
+    return bounds ? fitCamera(bounds, fitFrame) : WORLD_CAMERA;
   });
 
   function centerOnUser(slack: number) {
@@ -50,7 +54,7 @@ export function useMapCamera({ initialMode, initialCamera, bounds, position, siz
     if (mode === "follow") followUser();
   }, [mode, position, size, insets.top, insets.bottom]);
 
-  const fitBounds = useEffectEvent(() => bounds && rendererRef.current?.animateCamera(fitCamera(bounds, frame)));
+  const fitBounds = useEffectEvent(() => bounds && rendererRef.current?.animateCamera(fitCamera(bounds, fitFrame)));
   useEffect(() => {
     if (mode === "fit") fitBounds();
   }, [mode, bounds, size, insets.top, insets.bottom]);
