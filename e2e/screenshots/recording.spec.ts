@@ -6,6 +6,11 @@ test("recording", async ({ page, preview, takeScreenshot }) => {
   await preview.openTab("Map");
   await startTrail(preview);
   await preview.walk(300);
+  // Over an hour, so that the stopwatch has its full width. Each silence stays under the 5 minutes of a gap.
+  for (let restIndex = 0; restIndex < 14; restIndex++) {
+    await preview.advanceClock(280);
+    await preview.stand(1);
+  }
   await takeScreenshot("recording-map");
 
   await preview.openTab("Expeditions");

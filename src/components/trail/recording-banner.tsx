@@ -50,6 +50,6 @@ export function RecordingBanner() {
 const styles = StyleSheet.create({
   panel: { padding: 0, gap: 0 },
   figures: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.md },
-  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 96 },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 88 },
   state: { flexDirection: "row", alignItems: "center", gap: 2, marginLeft: -2 },
 });

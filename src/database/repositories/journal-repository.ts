@@ -76,8 +76,8 @@ export function findJournalledTrail(database: Database, time: number) {
     .select(["id", "startedAt", "endedAt"])
     .where("state", "=", "stopped")
     .where("startedAt", "<=", time)
-    .where(({ exists, selectFrom }) =>
-      exists(selectFrom("recordingEvent").select("sortKey").whereRef("trailId", "=", "trail.id")),
+    .where((builder) =>
+      builder.exists(builder.selectFrom("recordingEvent").select("sortKey").whereRef("trailId", "=", "trail.id")),
     )
     .orderBy("startedAt", "desc")
     .limit(1)

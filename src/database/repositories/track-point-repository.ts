@@ -53,7 +53,7 @@ export function listPointsAfter(
     .selectFrom("trackPoint")
     .select(["segment", "pointIndex", "lat", "lon", "altitudeM"])
     .where("trailId", "=", trailId)
-    .where(({ eb, refTuple, tuple }) => eb(refTuple("segment", "pointIndex"), ">", tuple(segment, pointIndex)))
+    .where((builder) => builder(builder.refTuple("segment", "pointIndex"), ">", builder.tuple(segment, pointIndex)))
     .orderBy("segment")
     .orderBy("pointIndex")
     .limit(limit)

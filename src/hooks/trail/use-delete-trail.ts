@@ -32,8 +32,11 @@ export function useDeleteTrail(trail: Trail): () => Promise<void> {
   return async () => {
     if (trail.state !== "stopped" && !(await stopTrailFirst(trail.expeditionId))) return;
     const isConfirmed = await confirm({
-      title: t("trail.delete.title", { name: trail.name }),
-      message: t("trail.delete.message", { distance: formatQuantity(getTrailDistance(trail.distanceM, units)) }),
+      title: t("trail.delete.title"),
+      message: t("trail.delete.message", {
+        name: trail.name,
+        distance: formatQuantity(getTrailDistance(trail.distanceM, units)),
+      }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });

@@ -32,8 +32,8 @@ export const trail = {
   rename: { action: "Rename trail", name: "Name" },
   delete: {
     action: "Delete trail",
-    title: "Delete “{{name}}”?",
-    message: "Its {{distance}} of recorded route will be removed from this phone. This can't be undone.",
+    title: "Delete this trail?",
+    message: "“{{name}}” and its {{distance}} of route will be removed from this phone. This can't be undone.",
     done: "Trail deleted",
   },
 } as const;

@@ -125,7 +125,7 @@ describe("deleting", () => {
 
     await pressButton("Delete trail");
 
-    expect(await screen.findByText(/Its 0.30 km of recorded route will be removed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/“Morning transect” and its 0.30 km of route will be removed/)).toBeOnTheScreen();
   });
 
   it("removes the trail with its segments and points", async () => {

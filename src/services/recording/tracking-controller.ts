@@ -57,8 +57,10 @@ export class TrackingController {
     const { recorder, locationMonitor } = this.context;
     const access = await locationMonitor.refreshAccess();
     if (recorder.isRecording() && !canLocate(access)) {
-      this.interruption.set(access.areServicesEnabled ? "permissionRevoked" : "servicesOff");
       await recorder.pause();
+      // The user may have stopped the trail in the meantime.
+      if (recorder.status.get().trail)
+        this.interruption.set(access.areServicesEnabled ? "permissionRevoked" : "servicesOff");
     }
     if (!recorder.isRecording() || access.backgroundPermission !== "granted") {
       this.setForegroundOnly(recorder.isRecording());
