@@ -24,6 +24,7 @@ async function scrollToText(page: Page, text: string) {
 test("draw mode and the Zone form", async ({ page, preview, takeScreenshot }) => {
   await preview.open();
   await openDrawMode(page, preview);
+  await waitForStillMap(page);
   await takeScreenshot("zone-draw-empty");
 
   await tapPixels(page, [
@@ -61,6 +62,7 @@ test("draw mode and the Zone form", async ({ page, preview, takeScreenshot }) =>
   await preview.fillField("Name", "Alder fen");
   await preview.pressButton("Edit shape");
   await page.getByRole("radio", { name: "Line" }).click();
+  await waitForStillMap(page);
   await takeScreenshot("zone-draw-line");
 
   await preview.pressButton("Close");

@@ -35,7 +35,7 @@ function validateWithGeos(rings: Coordinate[][]): boolean[] {
     ["-f", "CSV", "/vsistdout/", "/vsistdin/", "-dialect", "SQLite", "-sql", "SELECT ST_IsValid(geometry) FROM rings"],
     JSON.stringify({ type: "FeatureCollection", name: "rings", features }),
   );
-  const [_header, ...rows] = output.trim().split("\n");
+  const rows = output.trim().split("\n").slice(1);
   return rows.map((row) => row.includes("1"));
 }
 

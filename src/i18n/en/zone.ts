@@ -31,8 +31,8 @@ export const zone = {
   },
   drawing: {
     title: "Draw a zone",
-    hint: { polygon: "Tap the map to add a corner", line: "Tap the map to add a point" },
-    dragHint: "Tap to add a point, or drag one",
+    hint: { polygon: "Tap to add a corner", line: "Tap to add a point" },
+    dragHint: "Drag a point to move it",
     geometryTypeLabel: "Shape",
     undo: "Undo",
     here: "Here",
