@@ -7,7 +7,7 @@ import { createGdalMbtiles, findMarkCentre } from "@test/gdal-map";
 
 import { openOfflineMaps, pickMap, waitForTiles } from "./field-tool-actions";
 import { createExpedition, openLogDetail } from "./log-actions";
-import { getCenter, getMap, getMarker } from "./map-actions";
+import { getCenter, getMap, getMarker, getMetresPerPixel } from "./map-actions";
 import { expect, test } from "./support/fixtures";
 
 test("a gdal_translate map draws a known point under the user's position", async ({ page, preview }, testInfo) => {
@@ -59,4 +59,33 @@ test("deleting the map in use removes its file and its tiles", async ({ page, pr
 
   await expect(page.getByTestId("offline-tile")).toHaveCount(0);
   expect(await preview.listFiles("maps")).toEqual([]);
+});
+
+test("a decoded tile covers the centre of the map in every frame of a zoom", async ({ page, preview }) => {
+  await preview.open({ dataset: "demo" });
+  await preview.openTab("Map");
+  await waitForTiles(page);
+  const center = await getCenter(getMap(page));
+  const frameCounts = await page.evaluateHandle(({ x, y }) => {
+    const counts = { covered: 0, uncovered: 0 };
+    function inspectFrame() {
+      const isCovered = [...document.querySelectorAll<HTMLImageElement>("[data-testid=offline-tile] img")].some(
+        (image) => {
+          const { left, right, top, bottom } = image.getBoundingClientRect();
+          return image.complete && left <= x && x <= right && top <= y && y <= bottom;
+        },
+      );
+      counts[isCovered ? "covered" : "uncovered"] += 1;
+      requestAnimationFrame(inspectFrame);
+    }
+    inspectFrame();
+    return counts;
+  }, center);
+  const initialMetresPerPixel = await getMetresPerPixel(page);
+
+  await page.mouse.move(center.x, center.y);
+  await page.mouse.wheel(0, -900);
+
+  await expect.poll(() => getMetresPerPixel(page)).toBeLessThan(initialMetresPerPixel / 2);
+  expect(await frameCounts.jsonValue()).toMatchObject({ uncovered: 0 });
 });

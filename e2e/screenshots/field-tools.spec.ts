@@ -3,6 +3,7 @@ import { buildMbtiles } from "@test/offline-map-builders";
 
 import { openCameraTrap, openOfflineMaps, pickMap, startGuidance, waitForTiles } from "../field-tool-actions";
 import { openLogForm } from "../log-actions";
+import { getCenter, getMap } from "../map-actions";
 import { startTrail } from "../recording-actions";
 import { expect, test } from "../support/fixtures";
 
@@ -117,4 +118,17 @@ test("offline map import", async ({ page, preview, takeScreenshot }) => {
   await pickMap(preview, SECOND_MAP);
   await expect(page.getByText("Copying the map")).toBeVisible();
   await takeScreenshot("offline-maps-importing");
+});
+
+test("offline map on the Map", async ({ page, preview, takeScreenshot }) => {
+  await preview.open({ network: "offline" });
+  await preview.openTab("Map");
+  await waitForTiles(page);
+  await takeScreenshot("offline-map-overview");
+
+  const { x, y } = await getCenter(getMap(page));
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, 600);
+  await waitForTiles(page);
+  await takeScreenshot("offline-map-bounds");
 });

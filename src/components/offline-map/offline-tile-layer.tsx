@@ -8,8 +8,8 @@ import { layOutTiles, type TileLayout, type TileViewport } from "@/utils/tiles/t
 
 import { TileImage } from "./tile-image";
 
-/** Takes the glare off a light map at night, and leaves the overlays their contrast. */
-const DARK_THEME_SCRIM = "rgba(8, 14, 12, 0.24)";
+/** Dims the map in the dark theme, whose overlays are light in colour. */
+const DARK_THEME_SCRIM = "rgba(6, 16, 12, 0.56)";
 
 interface Props extends TileViewport {
   offlineMap: OfflineMap;
