@@ -6,8 +6,8 @@ import type { MapRendererProps } from "@/data/services/map-renderer";
 export const FAKE_MAP_TEST_ID = "fake-map";
 
 /** Stands in for a map that never loads its tiles, as with a refused key. Camera moves finish at once. */
-export function UnloadedFakeMap(props: MapRendererProps) {
-  useImperativeHandle(props.ref, () => ({ animateCamera: (camera) => props.onCameraChange?.(camera) }));
+export function UnloadedFakeMap({ ref, ...props }: MapRendererProps) {
+  useImperativeHandle(ref, () => ({ animateCamera: (camera) => props.onCameraChange?.(camera) }));
   // A host view keeps any prop in Jest, which lets a test read what the map was given.
   return <View testID={FAKE_MAP_TEST_ID} {...{ mapProps: props }} />;
 }

@@ -33,6 +33,7 @@ export function GoogleMap(props: MapRendererProps) {
   const { layer, isDark, isInteractive, overlays, selectedId, shape } = props;
   const { liveLine, guideLine, position, onLoad, onPress, onLongPress, onVertexDragEnd } = props;
   const cameraProps = useGoogleCamera(props);
+  const isGroundDark = isDark || layer === "satellite";
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     // A marker's press can also bubble up to the map.
@@ -53,7 +54,9 @@ export function GoogleMap(props: MapRendererProps) {
       userInterfaceStyle="light"
       customMapStyle={isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
       paddingAdjustmentBehavior="never"
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- deprecated only for Apple Maps
       minZoomLevel={MIN_ZOOM}
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- deprecated only for Apple Maps
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -71,9 +74,9 @@ export function GoogleMap(props: MapRendererProps) {
       onPoiClick={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
     >
-      <StoredOverlays overlays={overlays} selectedId={selectedId} isDark={isDark} isDimmed={Boolean(shape)} />
-      <LiveOverlays liveLine={liveLine} guideLine={guideLine} position={position} isDark={isDark} />
-      {shape && <ShapeOverlay shape={shape} isDark={isDark} onVertexDragEnd={onVertexDragEnd} />}
+      <StoredOverlays overlays={overlays} selectedId={selectedId} isDark={isGroundDark} isDimmed={Boolean(shape)} />
+      <LiveOverlays liveLine={liveLine} guideLine={guideLine} position={position} isDark={isGroundDark} />
+      {shape && <ShapeOverlay shape={shape} isDark={isGroundDark} onVertexDragEnd={onVertexDragEnd} />}
     </MapView>
   );
 }

@@ -2,21 +2,33 @@ import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
 import { getMapColours, STROKE_WIDTHS } from "@/constants/map-style";
-import type { MapRendererProps } from "@/data/services/map-renderer";
+import type { MapRendererProps, MapShape } from "@/data/services/map-renderer";
 import type { ScreenProjection } from "@/services/map/screen-projection";
+import type { Point } from "@/utils/geo/web-mercator";
 import { adaptZoneColour } from "@/utils/map-colours";
 
-import { CasedLines, FilledRings } from "./svg-paths";
+import { CasedLines, Casing, FilledRings } from "./svg-paths";
 
 interface Props extends Pick<MapRendererProps, "liveLine" | "guideLine" | "shape" | "isDark"> {
   projection: ScreenProjection;
+}
+
+function ShapePath({ shape, paths, isDark }: { shape: MapShape; paths: Point[][]; isDark: boolean }) {
+  const strokeProps = { paths, width: STROKE_WIDTHS.shape };
+  const pathProps = { ...strokeProps, colour: adaptZoneColour(shape.colour, isDark), testID: "map-shape" };
+  if (shape.geometryType === "line") return <CasedLines {...pathProps} isDark={isDark} />;
+  return (
+    <>
+      <Casing {...strokeProps} isDark={isDark} />
+      <FilledRings {...pathProps} />
+    </>
+  );
 }
 
 /** The lines that change with each fix or tap. They have their own SVG, so that the stored ones are not repainted. */
 export function LiveLayer({ projection: { size, toPoints }, liveLine, guideLine, shape, isDark }: Props) {
   if (!liveLine && !guideLine && !shape) return null;
   const colours = getMapColours(isDark);
-  const ShapePath = shape?.geometryType === "polygon" ? FilledRings : CasedLines;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       {liveLine && (
@@ -37,15 +49,7 @@ export function LiveLayer({ projection: { size, toPoints }, liveLine, guideLine,
           isDark={isDark}
         />
       )}
-      {shape && shape.coordinates.length > 1 && (
-        <ShapePath
-          testID="map-shape"
-          paths={[toPoints(shape)]}
-          colour={adaptZoneColour(shape.colour, isDark)}
-          width={STROKE_WIDTHS.shape}
-          isDark={isDark}
-        />
-      )}
+      {shape && shape.coordinates.length > 1 && <ShapePath shape={shape} paths={[toPoints(shape)]} isDark={isDark} />}
     </Svg>
   );
 }

@@ -8,7 +8,7 @@ import type { ScreenProjection } from "@/services/map/screen-projection";
 import { placeZoneLabels } from "@/services/map/zone-labels";
 import { adaptZoneColour } from "@/utils/map-colours";
 
-import { CasedLines, FilledRings } from "./svg-paths";
+import { CasedLines, Casing, FilledRings } from "./svg-paths";
 import { ZoneLabels } from "./zone-labels";
 
 interface Props {
@@ -23,11 +23,13 @@ interface Props {
 export const PathLayer = memo(function PathLayer({ projection, overlays, selectedId, isDark, hasLabels }: Props) {
   const { toPoint, toPoints, size } = projection;
   const zones = overlays.zones.map((zone) => ({ zone, points: toPoints(zone) }));
+  const rings = zones.filter(({ zone }) => zone.geometryType === "polygon").map(({ points }) => points);
   const markerPoints = overlays.markers.map(({ position }) => toPoint(position));
   const trailProps = { colour: getMapColours(isDark).trail, isDark, testID: "map-trails" };
   return (
     <>
       <Svg {...size} style={StyleSheet.absoluteFill}>
+        <Casing paths={rings} width={STROKE_WIDTHS.outline} isDark={isDark} />
         {zones.map(({ zone, points }) => {
           const extraWidth = zone.id === selectedId ? STROKE_WIDTHS.selection : 0;
           const zoneProps = { paths: [points], colour: adaptZoneColour(zone.colour, isDark), testID: "map-zone" };

@@ -12,18 +12,43 @@ interface Props {
   testID: string;
 }
 
-function formatPathData(paths: readonly Point[][]): string {
-  return paths.map((points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`).join("");
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
 }
 
-/** Lines on a wider stroke of a contrasting colour, which keeps them legible on any base map. */
+function formatPathData(paths: readonly Point[][]): string {
+  return paths
+    .map((points) => `M${points.map(({ x, y }) => `${roundToTenth(x)} ${roundToTenth(y)}`).join("L")}`)
+    .join("");
+}
+
+/** A wider stroke of a contrasting colour, which keeps the lines above it legible on any base map. */
+export function Casing({ paths, width, isDark }: Pick<Props, "paths" | "width"> & { isDark: boolean }) {
+  if (paths.length === 0) return null;
+  return (
+    <Path
+      {...ROUNDED_STROKE}
+      d={formatPathData(paths)}
+      fill="none"
+      stroke={getMapColours(isDark).casing}
+      strokeWidth={width + STROKE_WIDTHS.casing}
+    />
+  );
+}
+
 export function CasedLines({ paths, colour, width, testID, isDark }: Props & { isDark: boolean }) {
   if (paths.length === 0) return null;
-  const pathProps = { d: formatPathData(paths), fill: "none", ...ROUNDED_STROKE };
   return (
     <>
-      <Path {...pathProps} stroke={getMapColours(isDark).casing} strokeWidth={width + STROKE_WIDTHS.casing} />
-      <Path {...pathProps} stroke={colour} strokeWidth={width} testID={testID} />
+      <Casing paths={paths} width={width} isDark={isDark} />
+      <Path
+        {...ROUNDED_STROKE}
+        d={formatPathData(paths)}
+        fill="none"
+        stroke={colour}
+        strokeWidth={width}
+        testID={testID}
+      />
     </>
   );
 }

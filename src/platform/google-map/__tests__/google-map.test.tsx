@@ -348,6 +348,12 @@ describe("overlays", () => {
     expect(listProps(Marker)).toMatchObject([{ image: matchImage("selection"), zIndex: 12 }, { zIndex: 13 }]);
   });
 
+  it("uses the dark theme's trail colour on satellite imagery", () => {
+    renderMap({ layer: "satellite" }, { trails: [TRAIL] });
+
+    expect(listProps(Polyline)[1]).toMatchObject({ strokeColor: "#F2A462FF" });
+  });
+
   it("widens the selected trail", () => {
     renderMap({ selectedId: "trail" }, { trails: [TRAIL] });
 
