@@ -25,7 +25,7 @@ function simplifyWindow(positions: readonly Position[], toleranceM: number): Coo
 
 /** Drops the positions that lie within about `toleranceM` of the remaining line. Keeps both ends. */
 export function simplifyPath(positions: readonly Position[], toleranceM: number): Coordinate[] {
-  const coordinates = positions.slice(0, 1).map(toCoordinate);
+  const coordinates = positions[0] ? [toCoordinate(positions[0])] : [];
   for (let startIndex = 0; startIndex < positions.length - 1; startIndex += WINDOW_STEP_COUNT) {
     const windowPositions = positions.slice(startIndex, startIndex + WINDOW_STEP_COUNT + 1);
     coordinates.push(...simplifyWindow(windowPositions, toleranceM).slice(1));
