@@ -27,8 +27,10 @@ function PlaybackControls({ memo, number, isDisabled = false }: Props) {
   const { colors } = useTheme();
   const { isPlaying, positionS, togglePlayback, seekTo } = useMemoPlayback(memo.fileUri, isDisabled);
   const [draggedPositionS, setDraggedPositionS] = useState<number | null>(null);
-  const durationS = memo.durationS ?? 0;
+  // Null for an imported memo in a format whose duration is not read.
+  const { durationS } = memo;
   const shownPositionS = draggedPositionS ?? positionS;
+  const durationText = durationS === null ? "" : ` / ${formatStopwatch(Math.round(durationS) * 1000)}`;
   return (
     <>
       <IconButton
@@ -39,22 +41,30 @@ function PlaybackControls({ memo, number, isDisabled = false }: Props) {
         onPress={togglePlayback}
         style={styles.disc}
       />
-      <Slider
-        accessibilityLabel={t("media.memo.seek", { number })}
-        value={shownPositionS}
-        maximumValue={durationS}
-        tapToSeek
-        onSlidingStart={setDraggedPositionS}
-        // A screen reader changes the value without a drag.
-        onValueChange={(value) => (draggedPositionS === null ? void seekTo(value) : setDraggedPositionS(value))}
-        onSlidingComplete={(value) => void seekTo(value).then(() => setDraggedPositionS(null))}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
-      <Text variant="bodySmall" tone="muted" isTabular maxFontSizeMultiplier={1.3}>
-        {`${formatStopwatch(shownPositionS * 1000)} / ${formatStopwatch(Math.round(durationS) * 1000)}`}
+      {durationS !== null && (
+        <Slider
+          accessibilityLabel={t("media.memo.seek", { number })}
+          value={shownPositionS}
+          maximumValue={durationS}
+          tapToSeek
+          onSlidingStart={setDraggedPositionS}
+          // A screen reader changes the value without a drag.
+          onValueChange={(value) => (draggedPositionS === null ? void seekTo(value) : setDraggedPositionS(value))}
+          onSlidingComplete={(value) => void seekTo(value).then(() => setDraggedPositionS(null))}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      )}
+      <Text
+        variant="bodySmall"
+        tone="muted"
+        isTabular
+        maxFontSizeMultiplier={1.3}
+        style={durationS === null && styles.texts}
+      >
+        {formatStopwatch(shownPositionS * 1000) + durationText}
       </Text>
     </>
   );

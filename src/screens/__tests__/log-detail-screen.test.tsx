@@ -118,6 +118,15 @@ describe("media", () => {
     expect(device.memoPlayer.statuses.get(SECOND_MEMO.media.fileUri)?.positionS).toBe(42);
   });
 
+  it("shows only the position of a memo whose duration is unknown", async () => {
+    const mediaFiles = [buildMediaFile({ ...OWNER, type: "audio", durationS: null })];
+
+    await openLogDetail(LOG.title, { logs: [LOG], mediaFiles });
+
+    expect(await screen.findByText("0:00")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Position in memo 1")).not.toBeOnTheScreen();
+  });
+
   it("pauses a memo when another starts", async () => {
     const { device } = await openDetail();
     await pressButton("Play memo 1");
