@@ -31,8 +31,8 @@ export function ImportDone({ prepared: { content, preview }, result, onOpenSumma
           message={expedition?.name ?? ""}
         />
         <Panel>
-          <MiniMap {...preview.overlays} height={140} />
           <ImportCountRow counts={result.counts} />
+          <MiniMap {...preview.overlays} height={140} />
         </Panel>
         <IssuePanels issues={result.damagedMedia} />
       </ScreenBody>

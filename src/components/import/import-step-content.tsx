@@ -8,6 +8,7 @@ import { useSettings } from "@/hooks/use-settings";
 
 import { Button } from "../control/button";
 import { EmptyState } from "../status/empty-state";
+import { DateOrderQuestion } from "./date-order-question";
 import { ImportDone } from "./import-done";
 import { ImportPreview } from "./import-preview";
 import { ImportProgress } from "./import-progress";
@@ -29,18 +30,7 @@ export function ImportStepContent({ flow }: { flow: ReturnType<typeof useImport>
         <ImportProgress phase="reading" title={t("importing.reading.title")} fraction={fraction} onCancel={cancel} />
       );
     case "dateOrder":
-      return (
-        <EmptyState icon="calendar-question" title={t("importing.dateOrder.title")} message={step.message}>
-          {(["dayFirst", "monthFirst"] as const).map((order) => (
-            <Button
-              key={order}
-              variant="tonal"
-              label={t(`importing.dateOrder.${order}`)}
-              onPress={() => chooseDateOrder(step.file, order)}
-            />
-          ))}
-        </EmptyState>
-      );
+      return <DateOrderQuestion message={step.message} onChoose={(order) => chooseDateOrder(step.file, order)} />;
     case "refused":
       return (
         <EmptyState icon="file-alert-outline" tone="error" title={t("importing.refused.title")} message={step.message}>

@@ -1,5 +1,6 @@
 import { parse, type ParseResult, type Parser } from "papaparse";
 
+import { MAX_COLUMN_COUNT } from "../import/limits";
 import type { ProgressCheckpoint } from "../import/progress-checkpoint";
 import { createRefusal } from "../import/refusal";
 import type { SourceDocument, SourceFeature, SourceProperty } from "../import/source-feature";
@@ -48,6 +49,8 @@ export async function readCsv(text: string, checkpoint: ProgressCheckpoint): Pro
     if (errorRowIndex !== undefined) throw createRefusal("unbalancedQuotes", { row: rowCount + errorRowIndex + 1 });
     for (const row of rows) {
       const rowNumber = ++rowCount;
+      if (row.length > MAX_COLUMN_COUNT)
+        throw createRefusal("tooManyColumns", { row: rowNumber, max: MAX_COLUMN_COUNT });
       const cells = row.map((cell) => removeFormulaGuard(cell).trim());
       if (rowNumber <= header.rowIndex + 1 || cells.every((cell) => cell === "")) continue;
       const geometries = await readRowGeometries(cells, header, checkpoint);

@@ -5,7 +5,7 @@ import { createRefusal } from "../import/refusal";
 /** The most text that one `JSON.parse` call receives, except for a single longer string. */
 const MAX_SLICE_LENGTH = 128 * 1024;
 
-const TOKEN_PATTERN = /"[^"\\]*(?:\\[\s\S][^"\\]*)*"?|[{}[\],]/g;
+const TOKEN_PATTERN = /["{}[\],]/g;
 const NON_FINITE_PATTERN = /("[^"\\]*(?:\\[\s\S][^"\\]*)*"?)|NaN|-?Infinity/g;
 const MEMBER_KEY_PATTERN = /^\s*("[^"\\]*(?:\\.[^"\\]*)*")\s*:/;
 
@@ -20,13 +20,25 @@ function parseSlice(text: string): unknown {
   );
 }
 
+/** The index after the string that opens at `start`. A regular expression would overflow its stack on many escapes. */
+function findStringEnd(source: string, start: number): number {
+  for (let end = source.indexOf('"', start + 1); end !== -1; end = source.indexOf('"', end + 1)) {
+    let backslashCount = 0;
+    while (source[end - backslashCount - 1] === "\\") backslashCount += 1;
+    if (backslashCount % 2 === 0) return end + 1;
+  }
+  return source.length;
+}
+
 async function findMemberEnds(source: string, checkpoint: ProgressCheckpoint): Promise<MemberEnds> {
   const memberEnds: MemberEnds = new Map();
   const openContainers: { start: number; ends: number[] }[] = [];
   const tokenPattern = new RegExp(TOKEN_PATTERN);
   for (let tokenCount = 1, match; (match = tokenPattern.exec(source)); tokenCount++) {
     const token = match[0];
-    if (token === "[" || token === "{") {
+    if (token === '"') {
+      tokenPattern.lastIndex = findStringEnd(source, match.index);
+    } else if (token === "[" || token === "{") {
       openContainers.push({ start: match.index, ends: [] });
       if (openContainers.length > MAX_NESTING_DEPTH) throw createRefusal("nestedTooDeeply", { max: MAX_NESTING_DEPTH });
     } else if (token === ",") {

@@ -17,7 +17,7 @@ export function takeTitleAndNotes(
   { fields, report }: RecordContext,
   defaultTitle: string,
 ): { title: string; notes: string } {
-  const fullTitle = (fields.take("title", (text) => text) ?? defaultTitle).replace(/\s*\n\s*/g, " ");
+  const fullTitle = (fields.take("title", (text) => text) ?? defaultTitle).replace(/\n\s*/g, " ");
   const paragraphs = [...fields.takeAll("notes"), fields.listRemainingLines().join("\n")];
   if (fullTitle.length > MAX_TITLE_LENGTH) {
     report("titleShortened");

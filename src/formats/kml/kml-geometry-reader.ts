@@ -9,14 +9,15 @@ const TUPLE_PATTERN = /[^\s,]+(?:\s*,\s*[^\s,]+)*/g;
 
 function parseTuple(values: readonly string[]): SourcePoint {
   const [lon = "", lat = "", altitude = ""] = values;
-  // More than three values are decimal commas, or tuples that run together.
-  return createSourcePoint(values.length > 3 ? NaN : parseDecimal(lon), parseDecimal(lat), parseDecimal(altitude));
+  // Some tools add a fourth value. Without a decimal point, four are decimal commas; more are tuples that run together.
+  const isReadable = values.length <= (lon.includes(".") ? 4 : 3);
+  return createSourcePoint(isReadable ? parseDecimal(lon) : NaN, parseDecimal(lat), parseDecimal(altitude));
 }
 
 async function readCoordinates(element: XmlElement, checkpoint: ProgressCheckpoint): Promise<SourcePoint[]> {
   const points: SourcePoint[] = [];
   for (const match of getChildText(element, "coordinates").matchAll(TUPLE_PATTERN)) {
-    points.push(parseTuple(match[0].split(",", 4)));
+    points.push(parseTuple(match[0].split(",", 5)));
     if (points.length % CHECKPOINT_INTERVAL === 0) await checkpoint();
   }
   return points;
@@ -28,7 +29,7 @@ function readTrackPoints(track: XmlElement, checkpoint: ProgressCheckpoint): Pro
   // Times pair with positions by order, so none of them is reliable when their counts differ.
   const hasUnpairedTimes = times.length > 0 && times.length !== positions.length;
   return mapInSlices(positions, checkpoint, ({ text }, index) => {
-    const point = parseTuple(text.trim().split(/\s*,\s*|\s+/, 4));
+    const point = parseTuple(text.trim().split(/\s*,\s*|\s+/, 5));
     point.recordedAt = hasUnpairedTimes ? NaN : parsePointTime(times[index]?.text ?? "");
     return point;
   });

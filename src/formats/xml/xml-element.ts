@@ -11,6 +11,8 @@ export interface XmlElement {
 const ENTITY_PATTERN = /&(?:#x([\da-f]{1,6})|#(\d{1,7})|([a-z]{2,6}));/gi;
 const ATTRIBUTE_PATTERN = /([^\s=]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s"']+)))?/g;
 const MAX_CODE_POINT = 0x10ffff;
+/** Bounds the time that one text takes. No field keeps this much, so what follows is cut or refused anyway. */
+const MAX_DECODED_LENGTH = 500_000;
 
 // XML's five, and the HTML ones that descriptions use most.
 const NAMED_ENTITIES = new Map(
@@ -20,6 +22,8 @@ const NAMED_ENTITIES = new Map(
 /** Leaves an unknown entity and a bare ampersand as they are. */
 export function decodeEntities(text: string): string {
   if (!text.includes("&")) return text;
+  if (text.length > MAX_DECODED_LENGTH)
+    return decodeEntities(text.slice(0, MAX_DECODED_LENGTH)) + text.slice(MAX_DECODED_LENGTH);
   return text.replace(ENTITY_PATTERN, (entity, hexadecimal?: string, decimal?: string, name?: string) => {
     if (name) return NAMED_ENTITIES.get(name) ?? entity;
     const codePoint = hexadecimal ? parseInt(hexadecimal, 16) : Number(decimal);

@@ -114,6 +114,7 @@ export const importing = {
     xmlEntities: "The file declares XML entities, which Fieldfare doesn't expand. Export it again without them.",
     nestedTooDeeply: "The file is nested more than {{max}} levels deep.",
     unbalancedQuotes: "Row {{row}} has a quotation mark that isn't closed or doubled. Correct it and try again.",
+    tooManyColumns: "Row {{row}} has more than {{max, number}} cells. Check that the rows end in line breaks.",
     noPositionColumns: "No position columns were found. Name them “latitude” and “longitude”, or add a “WKT” column.",
     projectedColumns:
       "Row {{row}} names projected coordinates, such as UTM. Add WGS 84 “latitude” and “longitude” columns.",
@@ -121,8 +122,7 @@ export const importing = {
       "{{item}} has projected coordinates ({{value}}). Export the file again in WGS 84 degrees (EPSG:4326).",
     otherCoordinateSystem:
       "The file uses the coordinate system {{name}}. Export it again in WGS 84 degrees (EPSG:4326).",
-    ambiguousDate:
-      "{{item}} has the ambiguous date “{{value}}”, and no other date shows whether the day or the month comes first.",
+    ambiguousDate: "{{item}} has the ambiguous date “{{value}}”: the day or the month could come first.",
     mixedDates:
       "The dates are in two orders: “{{value}}” ({{item}}) and “{{otherValue}}” ({{otherItem}}). Write them as year-month-day.",
     damagedArchive: "The archive is incomplete or damaged. Copy or download it again.",

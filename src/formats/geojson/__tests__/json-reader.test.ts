@@ -24,3 +24,9 @@ it.each([
 ])("refuses a long document with %s", async (_, source) => {
   await expect(readJson(source, checkpoint)).rejects.toThrow("isn't valid JSON");
 });
+
+it("reads a string of millions of escapes", async () => {
+  const text = "\n".repeat(10_000_000);
+
+  expect(await readJson(JSON.stringify(text), checkpoint)).toHaveLength(10_000_000);
+});

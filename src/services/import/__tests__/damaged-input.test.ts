@@ -102,6 +102,7 @@ it.each([
   ["XML nested 101 levels deep", () => `<kml>${"<Folder>".repeat(100)}`, "more than 100 levels deep"],
   ["JSON nested 101 levels deep", () => "[".repeat(101), "more than 100 levels deep"],
   ["XML that declares entities", () => '<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>&a;</gpx>', "declares XML entities"],
+  ["a CSV row of too many cells", () => `lat,lon\n${",".repeat(16_384)}`, "Row 2 has more than 16,384 cells"],
   ["an empty file", () => "", "The file is empty"],
   ["a web page", () => "<html><body>Sign in</body></html>", "This isn't a GPX"],
   ["an archive of other files", () => createArchive({ "plots.shp": "x" }), "The archive has no Fieldfare backup"],

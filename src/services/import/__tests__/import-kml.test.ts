@@ -68,6 +68,12 @@ describe("a KML placemark", () => {
     ]);
   });
 
+  it("ignores a fourth value in a tuple", async () => {
+    const { logs } = await planImport(createKml("<Point><coordinates>14.5,46.5,0,20</coordinates></Point>"));
+
+    expect(logs).toMatchObject([{ lon: 14.5, lat: 46.5 }]);
+  });
+
   it("does not read decimal commas as separate values", async () => {
     await expect(planImport(createKml("<Point><coordinates>14,5,46,5</coordinates></Point>"))).rejects.toThrow(
       "isn't a valid latitude and longitude",
