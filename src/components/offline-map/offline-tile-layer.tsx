@@ -8,8 +8,8 @@ import { layOutTiles, type TileLayout, type TileViewport } from "@/utils/tiles/t
 
 import { TileImage } from "./tile-image";
 
-/** Dims the map in the dark theme, whose overlays are light in colour. */
-const DARK_THEME_SCRIM = "rgba(6, 16, 12, 0.56)";
+/** Takes the glare off a map at night. The overlays keep their light-theme colours over it, so it stays slight. */
+const DARK_THEME_SCRIM = "rgba(6, 16, 12, 0.24)";
 
 interface Props extends TileViewport {
   offlineMap: OfflineMap;
