@@ -9,10 +9,8 @@ import { formatDateTime } from "@/utils/format/dates";
 import { FieldGrid } from "../display/field-grid";
 import { Panel } from "../layout/panel";
 import { PositionRow } from "../position/position-row";
+import { MAX_HEADER_TITLE_LENGTH } from "../record/record-detail";
 import { formatAccuracy } from "./format-accuracy";
-
-// About what the header of a Detail shows on a small phone.
-const MAX_HEADER_TITLE_LENGTH = 24;
 
 interface Props {
   log: Log;

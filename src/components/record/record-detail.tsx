@@ -6,6 +6,9 @@ import { Screen, ScreenBody } from "../layout/screen";
 import { MediaGallery } from "../media/media-gallery";
 import { RecordActions } from "./record-actions";
 
+/** About what the header shows on a small phone. A Detail repeats a longer title among its fields. */
+export const MAX_HEADER_TITLE_LENGTH = 24;
+
 interface Props {
   owner: MediaOwner;
   expeditionId: string;
