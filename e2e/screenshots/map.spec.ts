@@ -88,3 +88,11 @@ test("loading", async ({ page, preview, takeScreenshot }) => {
   await preview.openTab("Map");
   await takeScreenshot("map-loading");
 });
+
+test("records that cannot be read", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.queryDatabase("UPDATE zone SET coordinates = 'damaged'");
+  await preview.openTab("Map");
+  await expect(page.getByText("Couldn't load this").filter({ visible: true })).toBeVisible();
+  await takeScreenshot("map-error");
+});

@@ -9,8 +9,8 @@ import { LocationBanner } from "@/components/location/location-banner";
 import { ExpeditionMap } from "@/components/map/expedition-map";
 import { MapActionBar } from "@/components/map/map-action-bar";
 import { BottomPanels, TopPanels } from "@/components/map/map-panels";
+import { MapPlaceholder } from "@/components/map/map-placeholder";
 import { PreviewCard } from "@/components/map/preview-card";
-import { QueryContent } from "@/components/status/query-content";
 import { RecordingBanner } from "@/components/trail/recording-banner";
 import type { Expedition } from "@/data/entities/expedition";
 import type { Position } from "@/data/geo";
@@ -37,18 +37,18 @@ function ExpeditionMapScreen({ expedition }: { expedition: Expedition }) {
 
   return (
     <View style={styles.fill}>
-      <QueryContent query={contentQuery}>
-        {(content) => (
-          <ExpeditionMap
-            expedition={expedition}
-            content={content}
-            insets={{ top: topInset, bottom: bottomInset }}
-            selectedId={selection?.id}
-            onSelect={setSelection}
-            onLongPress={addLogAt}
-          />
-        )}
-      </QueryContent>
+      {contentQuery.data ? (
+        <ExpeditionMap
+          expedition={expedition}
+          content={contentQuery.data}
+          insets={{ top: topInset, bottom: bottomInset }}
+          selectedId={selection?.id}
+          onSelect={setSelection}
+          onLongPress={addLogAt}
+        />
+      ) : (
+        <MapPlaceholder query={contentQuery} />
+      )}
       <TopPanels onHeightChange={setTopInset}>
         <RecordingBanner />
         <LocationBanner />

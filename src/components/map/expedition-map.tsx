@@ -66,7 +66,11 @@ export function ExpeditionMap({ expedition, content, insets, selectedId, onSelec
         onManageOfflineMaps={openOfflineMaps}
         extraButton={
           map.bounds && (
-            <MapButton icon="fit-to-screen-outline" label={t("map.fitExpedition")} onPress={() => map.setMode("fit")} />
+            <MapButton
+              icon="fit-to-screen-outline"
+              label={t("map.fitExpedition")}
+              onPress={() => map.fitBounds(null)}
+            />
           )
         }
       />

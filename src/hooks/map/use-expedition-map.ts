@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useMemo } from "react";
 import { mapTabCameraAtom } from "@/atoms/map-atoms";
 import type { MapInsets } from "@/data/services/map-renderer";
 import { getPositionBounds } from "@/services/map/bounds";
-import { fitCamera } from "@/services/map/camera";
 import { getContentBounds, type MapContent } from "@/services/map/select-overlays";
 import { toCoordinate } from "@/utils/geo/distance";
 
@@ -29,7 +28,7 @@ export function useExpeditionMap(expeditionId: string, content: MapContent, inse
   const hasPosition = position !== null;
   const frameTarget = useEffectEvent(() => {
     const targetBounds = target && getPositionBounds(position ? [position, target] : [target]);
-    if (targetBounds) map.moveTo(fitCamera(targetBounds, map));
+    if (targetBounds) map.fitBounds(targetBounds);
   });
   useEffect(() => frameTarget(), [target?.lat, target?.lon, hasPosition]);
 

@@ -35,6 +35,7 @@ export function useMapCamera({ initialMode, initialCamera, bounds, position, siz
   const fitFrame = { size, insets: { ...insets, top: insets.top + CHIP_ROW_HEIGHT } };
   const rendererRef = useRef<MapRendererHandle>(null);
   const [mode, setMode] = useState(initialMode);
+  const [requestedBounds, setRequestedBounds] = useState<Bounds | null>(null);
   const [camera, setCamera] = useState(() => {
     if (initialCamera) return initialCamera;
     if (position && (initialMode === "follow" || !bounds)) return centerCamera(position, WALKING_ZOOM, frame);
@@ -54,10 +55,13 @@ export function useMapCamera({ initialMode, initialCamera, bounds, position, siz
     if (mode === "follow") followUser();
   }, [mode, position, size, insets.top, insets.bottom]);
 
-  const fitBounds = useEffectEvent(() => bounds && rendererRef.current?.animateCamera(fitCamera(bounds, fitFrame)));
+  const fittedBounds = requestedBounds ?? bounds;
+  const applyFit = useEffectEvent(
+    () => fittedBounds && rendererRef.current?.animateCamera(fitCamera(fittedBounds, fitFrame)),
+  );
   useEffect(() => {
-    if (mode === "fit") fitBounds();
-  }, [mode, bounds, size, insets.top, insets.bottom]);
+    if (mode === "fit") applyFit();
+  }, [mode, fittedBounds, size, insets.top, insets.bottom]);
 
   return {
     rendererRef,
@@ -68,6 +72,11 @@ export function useMapCamera({ initialMode, initialCamera, bounds, position, siz
     recentre: () => {
       setMode("follow");
       centerOnUser(0);
+    },
+    /** Keeps `newBounds` in view as the panels change, until the next gesture. Null returns to the `bounds` option. */
+    fitBounds: (newBounds: Bounds | null) => {
+      setRequestedBounds(newBounds);
+      setMode("fit");
     },
     moveTo: (target: MapCamera) => {
       setMode("free");

@@ -175,6 +175,19 @@ describe("the camera", () => {
     expect(getMapProps().camera).toEqual(fittedCamera);
   });
 
+  it("frames the user and the target of Go to", async () => {
+    const { device } = await openMap();
+    await pressMap(LOG_POSITION);
+    await pressButton("Open Spring");
+    await pressButton(/^Go to/);
+    await waitFor(() => expect(getMapProps().isInteractive).toBe(true));
+
+    await emitFix(device, offsetPosition(-5000));
+
+    const distances = [LOG_POSITION, offsetPosition(-5000)].map(getDistanceFromCenter);
+    expect(Math.max(...distances)).toBeLessThan(getMapProps().size.height / 2);
+  });
+
   it("redraws only the live segment on a fix", async () => {
     const { device } = await openMap();
     await emitFix(device);

@@ -28,8 +28,7 @@ export function GridScene({ overscan, ...props }: GridMapProps & { overscan: num
     () => offlineMap && <OfflineTileLayer offlineMap={offlineMap} {...camera} width={width} height={height} />,
     [offlineMap, camera, width, height],
   );
-  // An offline map is only slightly dimmed in the dark theme, so it needs the overlay colours for a light ground.
-  const layerProps = { projection, isDark: props.isDark && !offlineMap };
+  const layerProps = { projection, isDark: props.isDark };
   const overlayStyle = [StyleSheet.absoluteFill, shape && styles.dimmed];
 
   return (
