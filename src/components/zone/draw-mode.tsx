@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/layout";
+import { lightTheme } from "@/constants/theme";
 import type { RecordTarget } from "@/data/entities/draft";
 import type { ZoneShape } from "@/data/entities/zone";
 import { useBackButton } from "@/hooks/use-back-button";
@@ -19,6 +19,9 @@ import { Notice } from "../status/notice";
 import { DrawingControls } from "./drawing-controls";
 import { DrawingNotice } from "./drawing-notice";
 
+// The map lightens these on a dark base map. An offline map stays light in the dark theme.
+const SHAPE_COLOURS = { valid: lightTheme.colors.primary, crossing: lightTheme.colors.error };
+
 interface Props {
   target: RecordTarget;
   shape: ZoneShape;
@@ -27,7 +30,6 @@ interface Props {
 
 export function DrawMode({ target, shape, zoneForm }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -43,7 +45,7 @@ export function DrawMode({ target, shape, zoneForm }: Props) {
         expeditionId={target.expeditionId}
         hiddenZoneId={target.recordId}
         shape={shape}
-        colour={drawing.problem === "selfIntersection" ? colors.error : colors.primary}
+        colour={drawing.problem === "selfIntersection" ? SHAPE_COLOURS.crossing : SHAPE_COLOURS.valid}
         insets={{ top: top + headerHeight, bottom: bottom + footerHeight }}
         onAddVertex={drawing.addVertex}
         onMoveVertex={drawing.moveVertex}

@@ -20,7 +20,7 @@ import { GoToButton } from "../go-to/go-to-button";
 import { Panel } from "../layout/panel";
 import { MiniMap } from "../map/mini-map";
 import { PositionRow } from "../position/position-row";
-import { RecordDetail } from "../record/record-detail";
+import { MAX_HEADER_TITLE_LENGTH, RecordDetail } from "../record/record-detail";
 import { ShapeFigure } from "./shape-figure";
 
 const MAP_HEIGHT = 240;
@@ -60,6 +60,11 @@ export function ZoneDetail({ zone }: Props) {
         </View>
         <FieldGrid
           fields={[
+            {
+              label: t("zone.fields.name"),
+              value: name.length > MAX_HEADER_TITLE_LENGTH ? name : null,
+              isFullWidth: true,
+            },
             { label: t("zone.fields.kind"), value: kindLabel },
             { label: t("zone.fields.points"), value: String(coordinates.length) },
             { label: t("zone.fields.perimeter"), value: perimeter },

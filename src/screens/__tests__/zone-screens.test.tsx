@@ -138,6 +138,14 @@ describe("the Zone Detail", () => {
     expect(screen.getByText("Floods in spring")).toBeOnTheScreen();
   });
 
+  it("repeats a name that the header could cut as a field", async () => {
+    const name = "Alder fen of the upper catchment";
+
+    await openZoneDetail(name, { zones: [buildZone({ name })] });
+
+    expect(screen.getAllByText(name)).toHaveLength(2);
+  });
+
   it("shows the length of a corridor line", async () => {
     const coordinates = [ORIGIN, offsetPosition(250)].map(toCoordinate);
 
