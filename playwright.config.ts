@@ -1,8 +1,8 @@
 import { defineConfig, type PlaywrightTestOptions } from "@playwright/test";
 
-import type { DatasetName } from "./dev/preview/preview-options";
 import { findChromium } from "./e2e/support/find-chromium";
 import type { PreviewTestOptions } from "./e2e/support/fixtures";
+import type { StartOptions } from "./e2e/support/preview-page";
 
 const port = process.env.PREVIEW_PORT ?? "8081";
 const baseURL = `http://localhost:${port}`;
@@ -10,11 +10,19 @@ const baseURL = `http://localhost:${port}`;
 // The time that the preview's drawn status bar shows.
 const SCREENSHOT_START_TIME = "09:41";
 
-function createScreenshotProject(variant: string, dataset: DatasetName, options: Partial<PlaywrightTestOptions> = {}) {
+function createScreenshotProject(
+  variant: string,
+  startOptions: StartOptions,
+  options: Partial<PlaywrightTestOptions> = {},
+) {
   return {
     name: `screenshots-${variant}`,
     testDir: "e2e/screenshots",
-    use: { deviceScaleFactor: 2, defaultStartOptions: { dataset, startTime: SCREENSHOT_START_TIME }, ...options },
+    use: {
+      deviceScaleFactor: 2,
+      defaultStartOptions: { startTime: SCREENSHOT_START_TIME, ...startOptions },
+      ...options,
+    },
   };
 }
 
@@ -37,9 +45,10 @@ export default defineConfig<PreviewTestOptions>({
   },
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
-    createScreenshotProject("light", "demo"),
-    createScreenshotProject("dark", "demo", { colorScheme: "dark" }),
-    createScreenshotProject("small", "longNames", { viewport: { width: 320, height: 568 } }),
+    createScreenshotProject("light", { dataset: "demo" }),
+    createScreenshotProject("dark", { dataset: "demo" }, { colorScheme: "dark" }),
+    createScreenshotProject("small", { dataset: "longNames" }, { viewport: { width: 320, height: 568 } }),
+    createScreenshotProject("large-text", { dataset: "demo", textScale: "2" }),
   ],
   webServer: {
     command: `npm run dev -- --port ${port}`,

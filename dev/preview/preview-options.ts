@@ -20,6 +20,9 @@ export type PreviewOptions = { [Name in OptionName]: (typeof OPTION_VALUES)[Name
 export const DATASET_NAMES = ["demo", "empty", "large", "longNames"] as const;
 export type DatasetName = (typeof DATASET_NAMES)[number];
 
+export const TEXT_SCALES = ["1", "1.5", "2"] as const;
+export type TextScale = (typeof TEXT_SCALES)[number];
+
 /** Returns null when the parameter is absent. */
 export function readParameter<Value extends string>(
   parameters: URLSearchParams,

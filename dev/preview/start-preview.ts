@@ -16,16 +16,22 @@ import { addDatabaseFaults, addFileStoreFaults } from "@dev/fakes/storage-faults
 import packageJson from "../../package.json";
 import { createPreviewControl } from "./create-preview-control";
 import { OptionStore } from "./option-store";
+import { readParameter, TEXT_SCALES } from "./preview-options";
+import { simulateTextScale } from "./simulate-text-scale";
 import { eraseStoredData, findPendingDataset, storeDataset } from "./stored-dataset";
 
 /** Creates the fakes, stores the requested data set and publishes `window.previewControl`. */
 export async function startPreview(): Promise<AppServices> {
+  const parameters = new URLSearchParams(location.search);
+  const textScale = readParameter(parameters, "textScale", TEXT_SCALES);
+  if (textScale) simulateTextScale(Number(textScale));
+
   const options = new OptionStore();
   const pendingDataset = findPendingDataset();
   if (pendingDataset) await eraseStoredData();
 
   const clock = new AdjustableClock();
-  const startTime = new URLSearchParams(location.search).get("startTime");
+  const startTime = parameters.get("startTime");
   if (pendingDataset && startTime) clock.setTimeOfDay(startTime);
   const browserFileStore = await BrowserFileStore.open(() => clock.now());
   const browserDatabaseProvider = createBrowserDatabaseProvider(browserFileStore);

@@ -71,3 +71,9 @@ body {
   color: #4f5b55;
   font: 15px/1.5 system-ui;
 }
+
+/* See dev/preview/simulate-text-scale.ts. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

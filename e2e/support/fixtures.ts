@@ -15,7 +15,7 @@ export interface PreviewTestOptions {
 
 interface PreviewFixtures {
   preview: PreviewPage;
-  /** Writes artifacts/screenshots/{light,dark,small}/`name`.png. */
+  /** Writes artifacts/screenshots/{light,dark,small,large-text}/`name`.png. */
   takeScreenshot: (name: string) => Promise<void>;
   /** Every console error, console warning and uncaught error. A test fails unless it ends with none. */
   consoleProblems: string[];

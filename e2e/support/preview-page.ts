@@ -5,14 +5,14 @@ import type { Page } from "@playwright/test";
 import type { Position } from "@/data/geo";
 import type { SqlValue } from "@/data/services/database-provider";
 import type { PreviewControl } from "@dev/preview/preview-control";
-import type { DatasetName, PreviewOptions } from "@dev/preview/preview-options";
+import type { DatasetName, PreviewOptions, TextScale } from "@dev/preview/preview-options";
 
 const START_TIMEOUT_MS = 180_000;
 
 type ControlResult<Name extends keyof PreviewControl> = Awaited<ReturnType<PreviewControl[Name]>>;
 
 /** The query parameters of docs/preview.md. */
-export type StartOptions = Partial<PreviewOptions & { dataset: DatasetName; startTime: string }>;
+export type StartOptions = Partial<PreviewOptions & { dataset: DatasetName; startTime: string; textScale: TextScale }>;
 
 export interface SharedFile {
   name: string;
