@@ -96,3 +96,18 @@ test("records that cannot be read", async ({ page, preview, takeScreenshot }) =>
   await expect(page.getByText("Couldn't load this").filter({ visible: true })).toBeVisible();
   await takeScreenshot("map-error");
 });
+
+test("every panel at once", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.openTab("Map");
+  await tapMarker(page, getMarker(page, / log$/).first());
+  await preview.pressButton(/^Open /);
+  await preview.pressButton(/^Go to/);
+  await preview.pressButton("Record trail");
+  await expect.poll(async () => (await preview.getStatus()).isBackgroundRunning).toBe(true);
+  await preview.walk(60);
+  await preview.setOptions({ signal: "weak" });
+  await preview.stand(20);
+  await waitForStillMap(page);
+  await takeScreenshot("map-every-panel");
+});

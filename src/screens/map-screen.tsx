@@ -55,7 +55,7 @@ function ExpeditionMapScreen({ expedition }: { expedition: Expedition }) {
         <GoToPanel />
       </TopPanels>
       <BottomPanels onHeightChange={setBottomInset}>
-        {selection && <PreviewCard hit={selection} />}
+        {selection && <PreviewCard hit={selection} onDismiss={() => setSelection(null)} />}
         <MapActionBar
           expeditionId={expedition.id}
           onAddZone={() => navigation.navigate("ZoneForm", createFormParams())}

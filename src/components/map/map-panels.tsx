@@ -34,7 +34,7 @@ export function BottomPanels({ onHeightChange, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  top: { position: "absolute", left: 0, right: 0, maxHeight: "48%" },
+  top: { position: "absolute", left: 0, right: 0, maxHeight: "54%" },
   // The vertical padding leaves room for the panels' shadows, which the scroll view would clip.
   topContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   bottom: {

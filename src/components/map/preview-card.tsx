@@ -8,14 +8,26 @@ import type { RecordHit } from "@/services/map/hit-test";
 import { Panel } from "../layout/panel";
 import { PreviewRow } from "./preview-row";
 
+interface Props {
+  hit: RecordHit;
+  /** Called when the card opens the record's Detail. */
+  onDismiss: () => void;
+}
+
 /** The tapped log, zone or trail. It disappears when the record is deleted. */
-export function PreviewCard({ hit }: { hit: RecordHit }) {
+export function PreviewCard({ hit, onDismiss }: Props) {
   const preview = useRecordPreview(hit).data;
   const openRecord = useOpenRecord();
   if (!preview) return null;
   return (
     <Panel isFloating style={styles.card}>
-      <PreviewRow preview={preview} onPress={() => openRecord(preview.type, preview.id)} />
+      <PreviewRow
+        preview={preview}
+        onPress={() => {
+          onDismiss();
+          openRecord(preview.type, preview.id);
+        }}
+      />
     </Panel>
   );
 }

@@ -28,7 +28,8 @@ export function GridScene({ overscan, ...props }: GridMapProps & { overscan: num
     () => offlineMap && <OfflineTileLayer offlineMap={offlineMap} {...camera} width={width} height={height} />,
     [offlineMap, camera, width, height],
   );
-  const layerProps = { projection, isDark: props.isDark };
+  // An offline map is only slightly dimmed in the dark theme, so it needs the overlay colours for a light ground.
+  const layerProps = { projection, isDark: props.isDark && !offlineMap };
   const overlayStyle = [StyleSheet.absoluteFill, shape && styles.dimmed];
 
   return (
