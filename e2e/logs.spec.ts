@@ -83,3 +83,11 @@ test("deleting a log deletes its files", async ({ page, preview }) => {
 
   await expect.poll(() => preview.listFiles("media")).toEqual([]);
 });
+
+for (const category of ["Wildlife", "Threat"]) {
+  test(`the camera button of a ${category} log needs no scrolling`, async ({ page, preview }) => {
+    await openLogForm(page, preview, category);
+
+    await expect(page.getByRole("button", { name: "Camera", exact: true })).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -10,7 +10,7 @@ import { FieldGrid } from "../display/field-grid";
 import { Panel } from "../layout/panel";
 import { PositionRow } from "../position/position-row";
 import { MAX_HEADER_TITLE_LENGTH } from "../record/record-detail";
-import { formatAccuracy } from "./format-accuracy";
+import { formatAccuracy } from "@/services/log/format-accuracy";
 
 interface Props {
   log: Log;

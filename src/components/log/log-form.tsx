@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { LOG_CATEGORY_STYLES } from "@/constants/record-styles";
 import { LOG_CATEGORIES } from "@/data/entities/log";
+import { useLogLocation } from "@/hooks/log/use-log-location";
 import { useRecordForm } from "@/hooks/record/use-record-form";
 import type { LogFields } from "@/services/log/log-fields";
 import { LOG_FORM } from "@/services/log/log-form-definition";
@@ -11,7 +12,8 @@ import type { RecordFormContent } from "@/services/record/load-record-form";
 import { Panel } from "../layout/panel";
 import { ChoiceGrid } from "../record/choice-grid";
 import { RecordFormScreen } from "../record/record-form-screen";
-import { LocationField } from "./location-field";
+import { GpsRow } from "./gps-row";
+import { LocationPanel } from "./location-panel";
 import { LogContentPanel } from "./log-content-panel";
 import { ObservedAtFields } from "./observed-at-fields";
 
@@ -33,6 +35,7 @@ export function LogForm({ content }: Props) {
   }));
   // A draft can be reopened far from where it was started.
   const startsFromGps = content.fields.location === null && !content.isRestored;
+  const locationField = useLogLocation(form, startsFromGps);
 
   return (
     <RecordFormScreen
@@ -41,6 +44,7 @@ export function LogForm({ content }: Props) {
       recordForm={{ ...status, errorMessage: formState.errors.location?.message ?? status.errorMessage }}
       lastPanel={
         <Panel>
+          {locationField.location && <GpsRow field={locationField} />}
           <ObservedAtFields control={control} />
         </Panel>
       }
@@ -62,9 +66,7 @@ export function LogForm({ content }: Props) {
         />
       </Panel>
       <LogContentPanel control={control} />
-      <Panel>
-        <LocationField form={form} startsFromGps={startsFromGps} />
-      </Panel>
+      <LocationPanel field={locationField} />
     </RecordFormScreen>
   );
 }

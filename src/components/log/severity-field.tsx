@@ -34,7 +34,7 @@ export function SeverityField({ value, onChange }: Props) {
           {t("log.severity.label")}
         </Text>
         <Text variant="bodySmall" tone="muted">
-          {value === null ? t("log.severity.notRated") : t("log.severity.value", { level: value, max: MAX_SEVERITY })}
+          {value === null ? t("log.severity.scale") : t("log.severity.value", { level: value, max: MAX_SEVERITY })}
         </Text>
       </View>
       <View role="radiogroup" aria-label={t("log.severity.label")} style={styles.levels}>
@@ -56,21 +56,13 @@ export function SeverityField({ value, onChange }: Props) {
           </Touchable>
         ))}
       </View>
-      <View style={styles.captions}>
-        <Text variant="bodySmall" tone="muted">
-          {t("log.severity.lowest")}
-        </Text>
-        <Text variant="bodySmall" tone="muted">
-          {t("log.severity.highest")}
-        </Text>
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  captions: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  captions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   levels: { flexDirection: "row", gap: 6 },
   level: {
     flex: 1,

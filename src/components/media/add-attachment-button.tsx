@@ -37,11 +37,11 @@ export function AddAttachmentButton({ icon, label, accessibilityLabel, isDisable
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    minHeight: 72,
+    minHeight: 56,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: BORDER_RADIUS,
   },
 });

@@ -13,7 +13,7 @@ import {
 } from "@test/log-actions";
 import { listRows } from "@test/log-editor";
 import { longPressMap } from "@test/map-actions";
-import { fillField, pressButton } from "@test/render-app";
+import { fillField, pressButton, user } from "@test/render-app";
 
 async function typePosition(latitude: string, longitude: string) {
   await pressButton(/^(Edit|Type) position$/);
@@ -108,6 +108,18 @@ describe("fields", () => {
     ]);
   });
 
+  it("stores a date chosen in the calendar with the same time of day", async () => {
+    const { runtime } = await openNewLogForm();
+    await pressButton("Date: 11 Jan 2027");
+    await user.press(await screen.findByTestId("react-native-paper-dates-day-2027-0-9"));
+
+    await saveForm();
+
+    expect(await listRows(runtime, "log")).toMatchObject([
+      { observedAt: Date.parse("2027-01-09T08:00:00Z"), localDay: "2027-01-09" },
+    ]);
+  });
+
   it("saves once on a double tap", async () => {
     const { runtime } = await openNewLogForm();
     const saveButton = screen.getByRole("button", { name: "Save" });
@@ -170,6 +182,25 @@ describe("position", () => {
     await emitFix(device, { ...offsetPosition(30), accuracyM: 3 });
 
     expect(await screen.findByText("GPS now · ± 3 m · 30 m away")).toBeOnTheScreen();
+  });
+
+  it("takes a more accurate fix while the receiver settles", async () => {
+    const { device, runtime } = await openNewLogForm();
+    await emitFix(device, { accuracyM: 3 });
+
+    await saveForm();
+
+    expect(await listRows(runtime, "log")).toMatchObject([{ accuracyM: 3 }]);
+  });
+
+  it("moves the log to the live fix on request", async () => {
+    const { device, runtime } = await openNewLogForm();
+    await emitFix(device, { lat: 46.01 });
+    await pressButton("Use GPS position");
+
+    await saveForm();
+
+    expect(await listRows(runtime, "log")).toMatchObject([{ lat: 46.01 }]);
   });
 
   it("does not replace a typed position with a later fix", async () => {
