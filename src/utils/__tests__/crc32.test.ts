@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { crc32 } from "node:zlib";
 
 import fc from "fast-check";
@@ -16,4 +17,10 @@ it("agrees with zlib wherever the data is split into chunks", () => {
       expect(updateCrc32(firstCrc32, bytes.subarray(splitIndex))).toBe(crc32(bytes));
     }),
   );
+});
+
+it("agrees with zlib on 4 MB, which is enough to use every table entry", () => {
+  const bytes = createHash("shake128", { outputLength: 4_000_000 }).digest();
+
+  expect(updateCrc32(0, bytes)).toBe(crc32(bytes));
 });
