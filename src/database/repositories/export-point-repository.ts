@@ -1,30 +1,9 @@
 import { trailSegmentSchema, type TrackPoint, type TrailSegment } from "@/data/entities/trail";
-import type { PointRange, PointTemplate, PointValue } from "@/data/point-template";
+import type { PointRange, PointTemplate } from "@/data/point-template";
 
 import { executeSql } from "../execute-sql";
 import type { Database } from "../schema";
-
-function formatColumn(column: string, pattern: string): string {
-  return `iif(${column} IS NULL, NULL, format('${pattern}', ${column}))`;
-}
-
-// SQLite's own conversion of a REAL to text keeps 15 digits, and a double needs 17.
-const EXACT_REAL_PATTERN = "%!.17g";
-
-const VALUE_EXPRESSIONS: Record<PointValue, string> = {
-  lat: "format('%.7f', lat)",
-  lon: "format('%.7f', lon)",
-  lonBelow180: "format('%.7f', iif(lon > 179.99999994, -180, lon))",
-  altitudeM: formatColumn("altitudeM", "%.2f"),
-  accuracyM: formatColumn("accuracyM", "%.2f"),
-  time: "strftime('%Y-%m-%dT%H:%M:%fZ', recordedAt / 1000.0, 'unixepoch')",
-  exactPointIndex: "pointIndex",
-  exactLat: formatColumn("lat", EXACT_REAL_PATTERN),
-  exactLon: formatColumn("lon", EXACT_REAL_PATTERN),
-  exactAltitudeM: formatColumn("altitudeM", EXACT_REAL_PATTERN),
-  exactAccuracyM: formatColumn("accuracyM", EXACT_REAL_PATTERN),
-  exactRecordedAt: "recordedAt",
-};
+import { compilePointTemplate } from "./point-template-sql";
 
 const RANGE_CONDITION = "trailId = ? AND segment = ? AND pointIndex BETWEEN ? AND ?";
 
@@ -47,22 +26,17 @@ export interface FormattedPoints {
 export async function formatPointRange(
   database: Database,
   range: PointRange,
-  { parts, separator }: PointTemplate,
+  template: PointTemplate,
 ): Promise<FormattedPoints | null> {
-  const expressions = parts.map((part) =>
-    typeof part === "string" ? "?" : `coalesce(? || ${VALUE_EXPRESSIONS[part.value]} || ?, ?)`,
-  );
-  const texts = parts.flatMap((part) =>
-    typeof part === "string" ? [part] : [part.prefix ?? "", part.suffix ?? "", part.nullText ?? ""],
-  );
+  const { expression, parameters } = compilePointTemplate(template);
   const [row] = await executeSql<FormattedPoints>(
     database,
     // An ORDER BY inside group_concat would sort each text again, at a quarter more time.
     `SELECT group_concat(pointText, ?) AS text, ${CHECKSUM_EXPRESSION} AS checksum FROM (
-       SELECT concat(${expressions.join(", ")}) AS pointText, recordedAt
+       SELECT ${expression} AS pointText, recordedAt
        FROM trackPoint WHERE ${RANGE_CONDITION} ORDER BY pointIndex
      ) HAVING count(*) > 0`,
-    [separator, ...texts, ...listRangeParameters(range)],
+    [template.separator, ...parameters, ...listRangeParameters(range)],
   );
   return row ?? null;
 }
