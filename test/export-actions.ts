@@ -4,7 +4,9 @@ import type { FeatureCollection } from "geojson";
 import Papa from "papaparse";
 
 import { EXPORT_DIRECTORY, TEMPORARY_DIRECTORY } from "@/constants/directories";
+import type { TrackPoint } from "@/data/entities/trail";
 import type { ExportFormat } from "@/data/export-format";
+import { BACKUP_ENTRY_NAMES, pointPageSchema, pointTupleSchema } from "@/formats/backup/backup-format";
 import { exportExpedition, type ExportRequest, type ExportResult } from "@/services/export/export-expedition";
 
 import { EXPEDITION_ID } from "./builders";
@@ -90,4 +92,14 @@ export function readEntry(archive: Uint8Array, entryName: string): Buffer {
 export function readJsonLines(archive: Uint8Array, entryName: string): unknown[] {
   const lines = readEntry(archive, entryName).toString().split("\n").slice(0, -1);
   return lines.map((line): unknown => JSON.parse(line));
+}
+
+export function readBackupPoints(archive: Uint8Array): TrackPoint[] {
+  const pages = pointPageSchema.array().parse(readJsonLines(archive, BACKUP_ENTRY_NAMES.trackPoint));
+  return pages.flatMap(({ trailId, segment, points }) =>
+    points.map((tuple) => {
+      const [pointIndex, lat, lon, altitudeM, accuracyM, recordedAt] = pointTupleSchema.parse(tuple);
+      return { trailId, segment, pointIndex, lat, lon, altitudeM, accuracyM, recordedAt };
+    }),
+  );
 }

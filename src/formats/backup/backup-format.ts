@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { instantSchema } from "@/data/entities/fields";
+import { trackPointSchema } from "@/data/entities/trail";
 
 /** Increases when a reader of the previous version would misread the rows. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -8,8 +9,8 @@ export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_MANIFEST_ENTRY_NAME = "backup/manifest.json";
 
 /**
- * One JSON Lines entry per table, parents first. A line is one entity of `data/entities`. Every entry is present, also
- * when it has no rows. The file of a media row is the entry that its `fileUri` names.
+ * One JSON Lines entry per table, parents first. A line is one entity of `data/entities`, or one page of track points.
+ * Every entry is present, also when it has no rows. The file of a media row is the entry that its `fileUri` names.
  */
 export const BACKUP_ENTRY_NAMES = {
   expedition: "backup/expedition.jsonl",
@@ -22,6 +23,16 @@ export const BACKUP_ENTRY_NAMES = {
 } as const;
 
 export type BackupTable = keyof typeof BACKUP_ENTRY_NAMES;
+
+/** Consecutive points of one segment. Keys and IDs on each point would make the entry almost three times as large. */
+export const pointPageSchema = trackPointSchema
+  .pick({ trailId: true, segment: true })
+  .extend({ points: z.array(z.unknown()) });
+
+const { pointIndex, lat, lon, altitudeM, accuracyM, recordedAt } = trackPointSchema.shape;
+
+/** An item of a page's `points`. It is validated apart from the page, which would take too long for one task. */
+export const pointTupleSchema = z.tuple([pointIndex, lat, lon, altitudeM, accuracyM, recordedAt]);
 
 const rowCountSchema = z.int().nonnegative();
 

@@ -3,9 +3,10 @@ import type { z } from "zod";
 import { expeditionSchema, type Expedition } from "@/data/entities/expedition";
 import { logSchema } from "@/data/entities/log";
 import { mediaSchema, type Media } from "@/data/entities/media";
-import { trackPointSchema, trailSchema, trailSegmentSchema } from "@/data/entities/trail";
+import { trailSchema, trailSegmentSchema, type TrackPoint, type TrailSegment } from "@/data/entities/trail";
 import { zoneSchema } from "@/data/entities/zone";
 import type { RangeReader } from "@/data/services/file-store";
+import { chunkArray } from "@/utils/chunk-array";
 
 import type { WorkCheckpoint } from "../import/progress-checkpoint";
 import { createRefusal } from "../import/refusal";
@@ -17,6 +18,8 @@ import {
   BACKUP_MANIFEST_ENTRY_NAME,
   backupManifestSchema,
   backupVersionSchema,
+  pointPageSchema,
+  pointTupleSchema,
   type BackupManifest,
   type BackupTable,
 } from "./backup-format";
@@ -24,20 +27,29 @@ import {
 /** Several times the longest valid row, a zone at the vertex limit. It bounds the memory that a damaged entry takes. */
 const MAX_LINE_LENGTH = 1_000_000;
 const ROWS_PER_CHECKPOINT = 20;
+const POINTS_PER_BATCH = 100;
 
 const SCHEMAS = {
   expedition: expeditionSchema,
   trail: trailSchema,
   trailSegment: trailSegmentSchema,
-  trackPoint: trackPointSchema,
   log: logSchema,
   zone: zoneSchema,
   media: mediaSchema,
 };
 
-export type BackupRows = { [Table in BackupTable]: z.infer<(typeof SCHEMAS)[Table]> };
+/** The tables that have one row per line. */
+type RowTable = Exclude<BackupTable, "trackPoint">;
 
-const ROW_SCHEMAS: { [Table in BackupTable]: z.ZodType<BackupRows[Table]> } = SCHEMAS;
+type SegmentKey = Pick<TrailSegment, "trailId" | "segment">;
+
+export function formatSegmentKey({ trailId, segment }: SegmentKey): string {
+  return `${trailId}:${segment}`;
+}
+
+type BackupRows = { [Table in RowTable]: z.infer<(typeof SCHEMAS)[Table]> };
+
+const ROW_SCHEMAS: { [Table in RowTable]: z.ZodType<BackupRows[Table]> } = SCHEMAS;
 
 export interface Backup {
   manifest: BackupManifest;
@@ -62,6 +74,13 @@ function parseJson<Value>(text: string, schema: z.ZodType<Value>, entry: ZipEntr
   } catch {
     throw new DamagedEntryError(entry.name);
   }
+}
+
+function parsePoint({ trailId, segment }: SegmentKey, tuple: unknown, entry: ZipEntry): TrackPoint {
+  const { data } = pointTupleSchema.safeParse(tuple);
+  if (!data) throw new DamagedEntryError(entry.name);
+  const [pointIndex, lat, lon, altitudeM, accuracyM, recordedAt] = data;
+  return { trailId, segment, pointIndex, lat, lon, altitudeM, accuracyM, recordedAt };
 }
 
 /** Passes the lines of each chunk to `onLines`. A last line without a line feed is included. */
@@ -145,30 +164,57 @@ export class BackupTableReader {
   }
 
   /**
-   * Passes validated rows to `onRows` in batches: every row, or every `stride`th one. The entry's CRC-32 and row count
-   * are known only after the last batch, so the caller must be able to undo its work.
+   * Passes validated rows to `onRows` in batches. The entry's CRC-32 and row count are known only after the last batch,
+   * so the caller must be able to undo its work.
    */
-  async read<Table extends BackupTable>(
+  async read<Table extends RowTable>(
     table: Table,
     onRows: (rows: BackupRows[Table][]) => Promise<void> | void,
-    stride = 1,
   ): Promise<void> {
     const entry = getBackupEntry(this.backup, BACKUP_ENTRY_NAMES[table]);
     const expectedRowCount = this.backup.manifest.rowCounts[table];
     const { checkpoint } = this;
     let rowCount = 0;
     await readLines(this.reader, entry, async (lines) => {
+      rowCount += lines.length;
+      if (rowCount > expectedRowCount) throw new DamagedEntryError(entry.name);
       const rows: BackupRows[Table][] = [];
       for (const line of lines) {
-        if (rowCount++ % stride !== 0) continue;
         rows.push(parseJson(line, ROW_SCHEMAS[table], entry));
         if (rows.length % ROWS_PER_CHECKPOINT === 0) await checkpoint();
       }
-      if (rowCount > expectedRowCount) throw new DamagedEntryError(entry.name);
       await checkpoint();
       if (rows.length > 0) await onRows(rows);
       await checkpoint(lines.length);
     });
     if (rowCount !== expectedRowCount) throw new DamagedEntryError(entry.name);
+  }
+
+  /** Like `read`, for every track point or every `stride`th one. The points of a batch are from one segment. */
+  async readPoints(
+    onPoints: (segmentKey: string, points: TrackPoint[]) => Promise<void> | void,
+    stride = 1,
+  ): Promise<void> {
+    const entry = getBackupEntry(this.backup, BACKUP_ENTRY_NAMES.trackPoint);
+    const expectedPointCount = this.backup.manifest.rowCounts.trackPoint;
+    const { checkpoint } = this;
+    let pointCount = 0;
+    await readLines(this.reader, entry, async (lines) => {
+      for (const line of lines) {
+        const page = parseJson(line, pointPageSchema, entry);
+        if (pointCount + page.points.length > expectedPointCount) throw new DamagedEntryError(entry.name);
+        await checkpoint();
+        for (const tuples of chunkArray(page.points, POINTS_PER_BATCH)) {
+          const points = tuples
+            .filter((_, index) => (pointCount + index) % stride === 0)
+            .map((tuple) => parsePoint(page, tuple, entry));
+          pointCount += tuples.length;
+          if (points.length > 0) await onPoints(formatSegmentKey(page), points);
+          await checkpoint(tuples.length);
+        }
+      }
+      await checkpoint();
+    });
+    if (pointCount !== expectedPointCount) throw new DamagedEntryError(entry.name);
   }
 }

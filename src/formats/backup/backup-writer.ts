@@ -1,4 +1,3 @@
-import type { TrailSegment } from "@/data/entities/trail";
 import type { PointTemplate } from "@/data/point-template";
 
 import { listSourceMedia, type ExportSegment, type ExportSource } from "../export/export-source";
@@ -39,31 +38,30 @@ function createManifest(source: ExportSource): BackupManifest {
   };
 }
 
-function createPointRowTemplate({ trailId, segment }: TrailSegment): PointTemplate {
-  return {
-    parts: [
-      `{"trailId":${JSON.stringify(trailId)},"segment":${segment},"pointIndex":`,
-      { value: "exactPointIndex" },
-      ',"lat":',
-      { value: "exactLat" },
-      ',"lon":',
-      { value: "exactLon" },
-      ',"altitudeM":',
-      { value: "exactAltitudeM", nullText: "null" },
-      ',"accuracyM":',
-      { value: "exactAccuracyM", nullText: "null" },
-      ',"recordedAt":',
-      { value: "exactRecordedAt", nullText: "null" },
-      "}\n",
-    ],
-    separator: "",
-  };
-}
+/** In the order of `pointTupleSchema`. */
+const POINT_TUPLE_TEMPLATE: PointTemplate = {
+  parts: [
+    "[",
+    { value: "exactPointIndex" },
+    ",",
+    { value: "exactLat" },
+    ",",
+    { value: "exactLon" },
+    ",",
+    { value: "exactAltitudeM", nullText: "null" },
+    ",",
+    { value: "exactAccuracyM", nullText: "null" },
+    ",",
+    { value: "exactRecordedAt", nullText: "null" },
+    "]",
+  ],
+  separator: ",",
+};
 
-async function writePointRows(source: ExportSource, write: TextSink): Promise<void> {
-  for (const { segment, pages } of listSegments(source)) {
-    const template = createPointRowTemplate(segment);
-    for (const page of pages) await write(await source.formatPoints(page, template));
+async function writePointPages(source: ExportSource, write: TextSink): Promise<void> {
+  for (const page of listSegments(source).flatMap(({ pages }) => pages)) {
+    const tuples = await source.formatPoints(page, POINT_TUPLE_TEMPLATE);
+    await write(`{"trailId":${JSON.stringify(page.trailId)},"segment":${page.segment},"points":[${tuples}]}\n`);
   }
 }
 
@@ -81,7 +79,7 @@ export const BACKUP_WRITERS: Record<string, TextWriter> = {
       write,
       listSegments(source).map(({ segment }) => segment),
     ),
-  [BACKUP_ENTRY_NAMES.trackPoint]: writePointRows,
+  [BACKUP_ENTRY_NAMES.trackPoint]: writePointPages,
   [BACKUP_ENTRY_NAMES.log]: (source, write) => source.forEachLog((log) => writeRow(write, log)),
   [BACKUP_ENTRY_NAMES.zone]: (source, write) => source.forEachZone((zone) => writeRow(write, zone)),
   [BACKUP_ENTRY_NAMES.media]: (source, write) => writeRows(write, listSourceMedia(source)),

@@ -10,7 +10,7 @@ const SIZE_FACTORS: Record<ExportFormat, { record: number; point: number; media:
     kml: { record: 1500, point: 32, media: 50, longTextCopyCount: 2 },
     gpx: { record: 1000, point: 175, media: 115, longTextCopyCount: 2 },
     csv: { record: 350, point: 0, media: 50, longTextCopyCount: 1 },
-    zip: { record: 4000, point: 490, media: 1000, longTextCopyCount: 7 },
+    zip: { record: 4000, point: 390, media: 1000, longTextCopyCount: 7 },
   };
 const HEADER_BYTES = 10_000;
 

@@ -22,6 +22,8 @@ import type { PreparedImport } from "./prepared-import";
 
 /** Rows take more room in the database than in the backup: indexes, search text and the journal. */
 const DATABASE_BYTES_PER_BACKUP_BYTE = 2;
+/** The database stores the trail's ID with each point, and the backup once per page. */
+const EXTRA_BYTES_PER_POINT = 50;
 
 function getCopyName(name: string): string {
   const suffixLength = i18n.t("importing.copyName", { name: "" }).length;
@@ -30,7 +32,8 @@ function getCopyName(name: string): string {
 
 function estimateDatabaseBytes(backup: Backup): number {
   const entrySizes = Object.values(BACKUP_ENTRY_NAMES).map((name) => findBackupEntry(backup, name)?.byteSize ?? 0);
-  return entrySizes.reduce((sum, byteSize) => sum + byteSize, 0) * DATABASE_BYTES_PER_BACKUP_BYTE;
+  const backupBytes = entrySizes.reduce((sum, byteSize) => sum + byteSize, 0);
+  return backupBytes * DATABASE_BYTES_PER_BACKUP_BYTE + backup.manifest.rowCounts.trackPoint * EXTRA_BYTES_PER_POINT;
 }
 
 /** Checks the CRC-32 of every table. Media bytes are checked during the restore, which saves reading them twice. */
@@ -59,9 +62,8 @@ export async function previewBackup(
     }
   });
   await tables.read("trailSegment", () => undefined);
-  await tables.read(
-    "trackPoint",
-    (points) => points.forEach((point) => sampler.addPoint(`${point.trailId}:${point.segment}`, point)),
+  await tables.readPoints(
+    (segmentKey, points) => points.forEach((point) => sampler.addPoint(segmentKey, point)),
     sampler.pointStride,
   );
   await tables.read("log", (logs) => {

@@ -1,37 +1,18 @@
 import { MEDIA_DIRECTORY } from "@/constants/directories";
 import type { Media } from "@/data/entities/media";
-import type { TrackPoint, TrailSegment } from "@/data/entities/trail";
+import type { TrailSegment } from "@/data/entities/trail";
 import { endTrailAtLastPoint, insertEmptySegments } from "@/database/repositories/import-repository";
 import { insertLogs } from "@/database/repositories/log-repository";
 import { insertMedia } from "@/database/repositories/media-repository";
 import { insertTrail } from "@/database/repositories/trail-repository";
 import { insertZones } from "@/database/repositories/zone-repository";
-import { BackupTableReader, findMediaEntry, type Backup } from "@/formats/backup/backup-reader";
+import { BackupTableReader, findMediaEntry, formatSegmentKey, type Backup } from "@/formats/backup/backup-reader";
 import { getFileExtension } from "@/formats/import/record-media";
 import { createRefusal } from "@/formats/import/refusal";
 import { createId } from "@/utils/create-id";
 
 import { extractMedia, type ImportSession } from "./import-session";
 import { SegmentWriter } from "./segment-writer";
-
-type SegmentKey = Pick<TrailSegment, "trailId" | "segment">;
-
-function formatSegmentKey({ trailId, segment }: SegmentKey): string {
-  return `${trailId}:${segment}`;
-}
-
-/** Splits `points` wherever the segment changes. */
-function groupBySegment(points: readonly TrackPoint[]): { key: string; points: TrackPoint[] }[] {
-  const groups: { key: string; points: TrackPoint[] }[] = [];
-  let previous: TrackPoint | undefined;
-  for (const point of points) {
-    const isSameSegment = previous?.segment === point.segment && previous.trailId === point.trailId;
-    if (!isSameSegment) groups.push({ key: formatSegmentKey(point), points: [] });
-    groups[groups.length - 1]?.points.push(point);
-    previous = point;
-  }
-  return groups;
-}
 
 class BackupRestorer {
   private readonly tables: BackupTableReader;
@@ -108,23 +89,19 @@ class BackupRestorer {
   }
 
   private async restorePoints(unwrittenSegments: Map<string, TrailSegment>): Promise<void> {
-    const { database, checkpoint } = this.session;
     let writer: SegmentWriter | undefined;
     let writerKey = "";
-    await this.tables.read("trackPoint", async (rows) => {
-      for (const { key, points } of groupBySegment(rows)) {
-        if (!writer || key !== writerKey) {
-          await writer?.finish();
-          const segment = unwrittenSegments.get(key);
-          if (!segment) throw createRefusal("inconsistentBackup");
-          unwrittenSegments.delete(key);
-          writer = new SegmentWriter(database, segment);
-          writerKey = key;
-        }
-        for (const point of points) point.trailId = writer.segment.trailId;
-        await writer.append(points);
-        await checkpoint();
+    await this.tables.readPoints(async (segmentKey, points) => {
+      if (!writer || segmentKey !== writerKey) {
+        await writer?.finish();
+        const segment = unwrittenSegments.get(segmentKey);
+        if (!segment) throw createRefusal("inconsistentBackup");
+        unwrittenSegments.delete(segmentKey);
+        writer = new SegmentWriter(this.session.database, segment);
+        writerKey = segmentKey;
       }
+      for (const point of points) point.trailId = writer.segment.trailId;
+      await writer.append(points);
     });
     await writer?.finish();
   }

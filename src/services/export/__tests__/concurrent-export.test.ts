@@ -1,4 +1,4 @@
-import { trackPointSchema, trailSchema } from "@/data/entities/trail";
+import { trailSchema } from "@/data/entities/trail";
 import { BACKUP_ENTRY_NAMES } from "@/formats/backup/backup-format";
 import { getPathLengthM } from "@/utils/geo/distance";
 import { buildLog, EXPEDITION_ID } from "@test/builders";
@@ -8,6 +8,7 @@ import {
   listExportFiles,
   parseCsv,
   parseGeoJson,
+  readBackupPoints,
   readEntry,
   readJsonLines,
 } from "@test/export-actions";
@@ -38,7 +39,7 @@ async function createWalkingDevice(fixes = buildWalk(10)): Promise<SeededDevice>
 
 /** What each file of a ZIP says about its only trail. */
 function describeTrail(archive: Uint8Array) {
-  const points = trackPointSchema.array().parse(readJsonLines(archive, BACKUP_ENTRY_NAMES.trackPoint));
+  const points = readBackupPoints(archive);
   const { state, endedAt, distanceM } = trailSchema.parse(readJsonLines(archive, BACKUP_ENTRY_NAMES.trail)[0]);
   const geometry = parseGeoJson(readEntry(archive, "expedition.geojson").toString()).features.at(-1)?.geometry;
   return {

@@ -14,6 +14,7 @@ import {
   parseCsv,
   parseGeoJson,
   parseXml,
+  readBackupPoints,
   readJsonLines,
 } from "@test/export-actions";
 
@@ -178,7 +179,7 @@ it("arbitrary logs and track points survive the backup exactly", async () => {
       const { bytes } = await exportSeedData({ logs, trails: [trail] }, "zip");
 
       expect(readJsonLines(bytes, BACKUP_ENTRY_NAMES.log)).toEqual(logs);
-      expect(readJsonLines(bytes, BACKUP_ENTRY_NAMES.trackPoint)).toEqual(trail.segments[0]?.points);
+      expect(readBackupPoints(bytes)).toEqual(trail.segments[0]?.points);
     }),
     RUN_OPTIONS,
   );

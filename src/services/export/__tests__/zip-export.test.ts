@@ -16,6 +16,7 @@ import {
   exportSeedData,
   listElementTexts,
   listEntryNames,
+  readBackupPoints,
   readEntry,
   readJsonLines,
 } from "@test/export-actions";
@@ -69,12 +70,27 @@ it.each([
   ["expedition", [buildExpedition()]],
   ["trail", [{ ...trail.trail, distanceM: expect.closeTo(33.7, 1) }]],
   ["trailSegment", trail.segments.map(({ segment }) => segment)],
-  ["trackPoint", trail.segments.flatMap(({ points }) => points)],
   ["log", [log]],
   ["zone", [zone]],
   ["media", [photo.media, memo.media]],
 ] as const)("backs up the %s rows exactly", async (table, expectedRows) => {
   expect(readJsonLines((await exportSeedData(DATA, "zip")).bytes, BACKUP_ENTRY_NAMES[table])).toEqual(expectedRows);
+});
+
+it("backs up the track points exactly", async () => {
+  const { bytes } = await exportSeedData(DATA, "zip");
+
+  expect(readBackupPoints(bytes)).toEqual(trail.segments.flatMap(({ points }) => points));
+});
+
+it("writes a page of track points as one line of tuples", async () => {
+  const shortTrail = buildTrail({}, [[{ lat: 46.5, lon: 14.25 }]]);
+
+  const { bytes } = await exportSeedData({ trails: [shortTrail] }, "zip");
+
+  expect(readJsonLines(bytes, BACKUP_ENTRY_NAMES.trackPoint)).toEqual([
+    { trailId: shortTrail.trail.id, segment: 0, points: [[0, 46.5, 14.25, 550, 5, TEST_START_TIME]] },
+  ]);
 });
 
 it("states the format version and the row counts in the manifest", async () => {

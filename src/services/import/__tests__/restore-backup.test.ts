@@ -227,8 +227,13 @@ describe.each<[string, (backup: Uint8Array) => Uint8Array, string]>([
     "backup/logs.jsonl in the archive is damaged",
   ],
   [
+    "a point outside the world",
+    (backup) => replaceInEntry(backup, "backup/track-points.jsonl", /\[\[0,46/, "[[0,146"),
+    "backup/track-points.jsonl in the archive is damaged",
+  ],
+  [
     "a repeated point",
-    (backup) => replaceInEntry(backup, "backup/track-points.jsonl", /"pointIndex":1/, '"pointIndex":0'),
+    (backup) => replaceInEntry(backup, "backup/track-points.jsonl", /\],\[1,/, "],[0,"),
     "its records don't fit together",
   ],
   [
