@@ -1,9 +1,10 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { deleteAsync } from "expo-file-system/legacy";
 
 import type { ChunkWriter, FileInfo, FileStore } from "@/data/services/file-store";
 import { createCheckpoint } from "@/utils/time-slicing";
 
-import { deleteFileIfPresent, getDocumentUri, moveIntoDocuments } from "./document-paths";
+import { getDocumentUri, moveIntoDocuments } from "./document-paths";
 import { openRangeReader } from "./open-range-reader";
 import { runSynchronously } from "./run-synchronously";
 
@@ -45,13 +46,6 @@ function openChunkWriter(path: string): ChunkWriter {
   };
 }
 
-function deletePath(path: string): void {
-  const uri = getDocumentUri(path);
-  const directory = new Directory(uri);
-  if (directory.exists) directory.delete();
-  else deleteFileIfPresent(uri);
-}
-
 export const deviceFileStore: FileStore = {
   getUri: getDocumentUri,
   getInfo: (path) => runSynchronously(() => readFileInfo(path)),
@@ -59,6 +53,7 @@ export const deviceFileStore: FileStore = {
   openReader: (path) => runSynchronously(() => openRangeReader(getDocumentUri(path))),
   openWriter: (path) => runSynchronously(() => openChunkWriter(path)),
   move: async (sourcePath, targetPath) => moveIntoDocuments(getDocumentUri(sourcePath), targetPath),
-  delete: (path) => runSynchronously(() => deletePath(path)),
+  // File.delete and Directory.delete block JavaScript for as long as a large export takes to delete.
+  delete: async (path) => deleteAsync(getDocumentUri(path), { idempotent: true }),
   getFreeBytes: () => runSynchronously(() => Paths.availableDiskSpace),
 };

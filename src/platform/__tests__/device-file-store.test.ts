@@ -1,4 +1,5 @@
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import { deleteAsync } from "expo-file-system/legacy";
 
 import { deviceFileStore } from "../device-file-store";
 
@@ -14,6 +15,13 @@ async function readRange(path: string, offset = 0, length = 100) {
   const reader = await deviceFileStore.openReader(path);
   return [...(await reader.read(offset, length))];
 }
+
+// The in-memory module lacks the legacy functions.
+jest.mocked(deleteAsync).mockImplementation((uri, options) => {
+  const entry = [new Directory(uri), new File(uri)].find(({ exists }) => exists);
+  entry?.delete();
+  return entry || options?.idempotent ? Promise.resolve() : Promise.reject(new Error(`${uri} does not exist`));
+});
 
 afterEach(() => {
   for (const entry of new Directory(Paths.document).list()) entry.delete();
