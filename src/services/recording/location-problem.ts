@@ -7,25 +7,15 @@ const MAX_FIX_AGE_MS = 30_000;
 
 export type SignalProblem = "waiting" | "weak";
 
-export type LocationProblem =
-  | SignalProblem
-  | "storageFull"
-  | "notAsked"
-  | "denied"
-  | "revoked"
-  | "servicesOff"
-  | "approximate"
-  | "interrupted"
-  | "foregroundOnly";
+interface AccessDiagnosis {
+  problem: "servicesOff" | "notAsked" | "denied" | "approximate";
+  remedy: "requestServices" | "requestPermission" | "openSettings";
+}
 
-export type Remedy =
-  | "requestPermission"
-  | "requestBackgroundPermission"
-  | "requestServices"
-  | "openSettings"
-  | "resume"
-  | "retrySave"
-  | "showTips";
+export type LocationProblem =
+  AccessDiagnosis["problem"] | SignalProblem | "storageFull" | "revoked" | "interrupted" | "foregroundOnly";
+
+type Remedy = AccessDiagnosis["remedy"] | "requestBackgroundPermission" | "resume" | "retrySave" | "showTips";
 
 export interface Diagnosis {
   problem: LocationProblem;
@@ -49,19 +39,26 @@ export function findSignalProblem(fix: LocationFix | null, now: number): SignalP
   return hasUsableAccuracy(fix) ? null : "weak";
 }
 
-function diagnoseMissingPermission({ access, interruption }: LocationState): Diagnosis {
-  const remedy = access.canAskAgain ? "requestPermission" : "openSettings";
-  if (interruption === "permissionRevoked") return { problem: "revoked", remedy };
-  return { problem: access.permission === "denied" ? "denied" : "notAsked", remedy };
+/** What keeps the app from getting precise fixes. */
+export function diagnoseAccess(access: LocationAccess): AccessDiagnosis | null {
+  if (!access.areServicesEnabled) return { problem: "servicesOff", remedy: "requestServices" };
+  if (access.permission !== "granted") {
+    const problem = access.permission === "denied" ? "denied" : "notAsked";
+    return { problem, remedy: access.canAskAgain ? "requestPermission" : "openSettings" };
+  }
+  return access.isPrecise ? null : { problem: "approximate", remedy: "openSettings" };
 }
 
 /** The problem that the user has to solve first. */
 export function diagnoseLocation(state: LocationState): Diagnosis | null {
   const { access, interruption, signalProblem, isForegroundOnly, isSaveFailing } = state;
   if (isSaveFailing) return { problem: "storageFull", remedy: "retrySave" };
-  if (!access.areServicesEnabled) return { problem: "servicesOff", remedy: "requestServices" };
-  if (access.permission !== "granted") return diagnoseMissingPermission(state);
-  if (!access.isPrecise) return { problem: "approximate", remedy: "openSettings" };
+  const accessDiagnosis = diagnoseAccess(access);
+  if (accessDiagnosis) {
+    const isPermissionMissing = access.areServicesEnabled && access.permission !== "granted";
+    const isRevoked = isPermissionMissing && interruption === "permissionRevoked";
+    return isRevoked ? { ...accessDiagnosis, problem: "revoked" } : accessDiagnosis;
+  }
   if (interruption) return { problem: "interrupted", remedy: "resume" };
   if (signalProblem === "weak") return { problem: "weak", remedy: "showTips" };
   if (isForegroundOnly) {
