@@ -35,6 +35,20 @@ export function setTime({ device }: SeededDevice, timeS: number): void {
   device.clock.time = TEST_START_TIME + timeS * 1000;
 }
 
+export function deliverBatch({ device }: SeededDevice, fixes: LocationFix[]): Promise<void> {
+  return device.locationProvider.deliverBatch(fixes);
+}
+
+export function runCommandAt(phone: SeededDevice, timeS: number, command: "pause" | "resume" | "stop"): Promise<void> {
+  setTime(phone, timeS);
+  return phone.runtime.recorder[command]();
+}
+
+export function startTrailAt(phone: SeededDevice, timeS: number): Promise<string> {
+  setTime(phone, timeS);
+  return phone.runtime.recorder.start(EXPEDITION_ID);
+}
+
 /** A process without a UI whose trail started at `TEST_START_TIME`. */
 export async function createRecordingDevice(data: SeedData = {}): Promise<SeededDevice> {
   const seededDevice = await createSeededDevice(data);
@@ -50,6 +64,14 @@ export async function relaunchHeadless({ device }: SeededDevice): Promise<Seeded
 
 export function listTrails({ database }: AppRuntime) {
   return database.selectFrom("trail").selectAll().orderBy("startedAt").execute();
+}
+
+export async function listTrailStates({ runtime }: SeededDevice) {
+  return (await listTrails(runtime)).map(({ state }) => state);
+}
+
+export async function countJournalEvents({ runtime }: SeededDevice): Promise<number> {
+  return (await runtime.database.selectFrom("recordingEvent").select("sortKey").execute()).length;
 }
 
 /** The stored totals of all trails together. */

@@ -1,51 +1,78 @@
-import type { TrailState } from "./entities/trail";
-import type { LocationFix } from "./services/location-provider";
+import { z } from "zod";
 
-export type RecordingCommand = "start" | "pause" | "resume" | "stop";
+import { daySchema, instantSchema, utcOffsetSchema } from "./entities/fields";
+import { trailSchema } from "./entities/trail";
 
-export interface CommandEvent {
-  type: RecordingCommand;
-  timestamp: number;
-  utcOffsetMin: number;
-}
+const countSchema = z.int().nonnegative();
+const distanceSchema = z.number().nonnegative();
+
+/** An invalid fix is journalled too, and JSON stores its NaN as null. */
+const coordinateSchema = z
+  .number()
+  .nullable()
+  .transform((degrees) => degrees ?? NaN);
+
+const locationFixSchema = z.object({
+  timestamp: instantSchema,
+  lat: coordinateSchema,
+  lon: coordinateSchema,
+  accuracyM: z.number().nullable(),
+  speedMps: z.number().nullable(),
+  altitudeM: z.number().nullable(),
+});
+
+export const recordingCommandSchema = z.enum(["start", "pause", "resume", "stop"]);
+
+const commandEventSchema = z.object({
+  type: recordingCommandSchema,
+  timestamp: instantSchema,
+  utcOffsetMin: utcOffsetSchema,
+});
 
 /** A fix with the settings at its delivery, so that replaying it gives the same result. */
-export interface FixEvent extends LocationFix {
-  type: "fix";
-  utcOffsetMin: number;
-  gpsIntervalS: number;
-}
+const fixEventSchema = locationFixSchema.extend({
+  type: z.literal("fix"),
+  utcOffsetMin: utcOffsetSchema,
+  gpsIntervalS: z.int().positive(),
+});
 
-export type RecordingEvent = CommandEvent | FixEvent;
+export const recordingEventSchema = z.discriminatedUnion("type", [commandEventSchema, fixEventSchema]);
 
-export interface SegmentProgress {
-  segment: number;
-  startedAt: number;
-  utcOffsetMin: number;
-  pointCount: number;
-  distanceM: number;
-  distanceMByDay: Record<string, number>;
+const segmentProgressSchema = z.object({
+  segment: countSchema,
+  startedAt: instantSchema,
+  utcOffsetMin: utcOffsetSchema,
+  pointCount: countSchema,
+  distanceM: distanceSchema,
+  distanceMByDay: z.record(daySchema, distanceSchema),
   /** The time of the latest fix of any quality, or `startedAt` before the first. */
-  lastActivityAt: number;
-  lastStoredFix: LocationFix | null;
+  lastActivityAt: instantSchema,
+  lastStoredFix: locationFixSchema.nullable(),
   /** The latest usable fix that was not a jump, whether or not it was stored. */
-  lastPlausibleFix: LocationFix | null;
+  lastPlausibleFix: locationFixSchema.nullable(),
+  /** The length of the path through the plausible fixes from `lastStoredFix` to `lastPlausibleFix`. */
+  unstoredPathLengthM: distanceSchema,
   /** Consecutive fixes that agree with each other but not with `lastPlausibleFix`. */
-  jumpEvents: FixEvent[];
-}
+  jumpEvents: z.array(fixEventSchema),
+});
 
 /** All that is needed to apply a trail's next event. Its size does not grow with the trail. */
-export interface TrailProgress {
-  trailId: string;
-  expeditionId: string;
-  state: TrailState;
-  startedAt: number;
-  endedAt: number | null;
-  /** The sort key of the latest applied event. */
-  lastSortKey: number;
-  closedSegmentCount: number;
-  closedDistanceM: number;
-  closedDurationMs: number;
-  /** Null unless `state` is `recording`. */
-  openSegment: SegmentProgress | null;
-}
+export const trailProgressSchema = trailSchema
+  .pick({ expeditionId: true, state: true, startedAt: true, endedAt: true })
+  .extend({
+    trailId: trailSchema.shape.id,
+    /** The sort key of the latest applied event. */
+    lastSortKey: z.number(),
+    closedSegmentCount: countSchema,
+    closedDistanceM: distanceSchema,
+    closedDurationMs: countSchema,
+    /** Null unless `state` is `recording`. */
+    openSegment: segmentProgressSchema.nullable(),
+  });
+
+export type RecordingCommand = z.infer<typeof recordingCommandSchema>;
+export type CommandEvent = z.infer<typeof commandEventSchema>;
+export type FixEvent = z.infer<typeof fixEventSchema>;
+export type RecordingEvent = z.infer<typeof recordingEventSchema>;
+export type SegmentProgress = z.infer<typeof segmentProgressSchema>;
+export type TrailProgress = z.infer<typeof trailProgressSchema>;

@@ -1,9 +1,9 @@
 import type { AppServices } from "@/data/services/app-services";
 import { openDatabase, type OpenedDatabase } from "@/database/open-database";
 
+import { loadOpenTrail } from "./recording/load-open-trail";
 import { LocationMonitor } from "./recording/location-monitor";
 import { Recorder } from "./recording/recorder";
-import { loadOpenTrail } from "./recording/store-events";
 import { TrackingController } from "./recording/tracking-controller";
 
 /** The device services with the opened database. It satisfies `StorageContext`. */

@@ -86,3 +86,12 @@ export async function truncateSegments(
 export function listTrailSegments(database: Database, trailId: string) {
   return database.selectFrom("trailSegment").selectAll().where("trailId", "=", trailId).orderBy("segment").execute();
 }
+
+export function listSegmentDays(database: Database, trailId: string, segment: number) {
+  return database
+    .selectFrom("segmentDay")
+    .select(["localDay", "distanceM"])
+    .where("trailId", "=", trailId)
+    .where("segment", "=", segment)
+    .execute();
+}

@@ -25,6 +25,25 @@ export async function upsertRecordedPoint(
   );
 }
 
+/** The segment's last point, as a fix of unknown speed. */
+export async function findLastRecordedFix(
+  database: Database,
+  trailId: string,
+  segment: number,
+): Promise<LocationFix | null> {
+  const point = await database
+    .selectFrom("trackPoint")
+    .select(["lat", "lon", "altitudeM", "accuracyM", "recordedAt"])
+    .where("trailId", "=", trailId)
+    .where("segment", "=", segment)
+    .orderBy("pointIndex", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  if (!point) return null;
+  const { recordedAt, ...measurements } = point;
+  return recordedAt === null ? null : { ...measurements, timestamp: recordedAt, speedMps: null };
+}
+
 export function listSegmentPositions(
   database: Database,
   trailId: string,

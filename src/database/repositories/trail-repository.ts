@@ -25,9 +25,8 @@ export async function getTrail(database: Database, trailId: string): Promise<Tra
 }
 
 /** The recording or paused trail. The schema allows only one. */
-export async function findOpenTrailId(database: Database): Promise<string | null> {
-  const trail = await database.selectFrom("trail").select("id").where("state", "!=", "stopped").executeTakeFirst();
-  return trail?.id ?? null;
+export function findOpenTrail(database: Database): Promise<Trail | undefined> {
+  return database.selectFrom("trail").select(TRAIL_COLUMNS).where("state", "!=", "stopped").executeTakeFirst();
 }
 
 export async function updateTrailProgress(
@@ -51,7 +50,6 @@ export async function renameTrail(database: Database, { id, notes }: Trail, name
     .execute();
 }
 
-/** Its segments, points and journal cascade. */
-export async function deleteTrail(database: Database, trailId: string): Promise<void> {
-  await database.deleteFrom("trail").where("id", "=", trailId).execute();
+export async function moveTrail(database: Database, trailId: string, expeditionId: string): Promise<void> {
+  await database.updateTable("trail").set({ expeditionId }).where("id", "=", trailId).execute();
 }

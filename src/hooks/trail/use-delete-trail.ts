@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { recordQueryKeys } from "@/constants/query-keys";
 import type { Trail } from "@/data/entities/trail";
-import { deleteTrail } from "@/database/repositories/trail-repository";
+import { deleteTrail } from "@/services/trail/delete-trail";
 import { formatQuantity, getTrailDistance } from "@/utils/format/measurements";
 
 import { useConfirm } from "../use-confirm";
@@ -16,17 +17,22 @@ import { useStopTrailFirst } from "./use-stop-trail-first";
 export function useDeleteTrail(trail: Trail): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { units } = useSettings();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const stopTrailFirst = useStopTrailFirst();
+
+  function leaveDetail() {
+    showSnackbar({ text: t("trail.delete.done") });
+    if (navigation.isFocused()) navigation.goBack();
+    for (const queryKey of recordQueryKeys.trail) void queryClient.invalidateQueries({ queryKey });
+  }
+
   const deletion = useStorageMutation({
-    write: ({ database }) => deleteTrail(database, trail.id),
+    // The trail disappears as soon as it is hidden, while its points are still being removed.
+    write: (runtime) => deleteTrail(runtime, trail, leaveDetail),
     invalidates: recordQueryKeys.trail,
-    onSuccess: () => {
-      showSnackbar({ text: t("trail.delete.done") });
-      if (navigation.isFocused()) navigation.goBack();
-    },
   });
 
   return async () => {

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { recordQueryKeys } from "@/constants/query-keys";
+import { pruneJournals } from "@/services/recording/prune-journals";
 import { logError } from "@/utils/log-error";
 
 import { useObservableValue } from "../use-observable-value";
@@ -38,6 +39,15 @@ function useForegroundPolling(): void {
   }, [isForeground, recorder, locationMonitor]);
 }
 
+function useJournalPruning(): void {
+  const { database, clock, locationMonitor } = useRuntime();
+  const isForeground = useObservableValue(locationMonitor.isForeground);
+  useEffect(() => {
+    if (!isForeground) return;
+    pruneJournals(database, clock.now()).catch((error: unknown) => logError("Pruning of recording journals", error));
+  }, [isForeground, database, clock]);
+}
+
 function useTrailQueryInvalidation(): void {
   const { status } = useRuntime().recorder;
   const queryClient = useQueryClient();
@@ -57,6 +67,7 @@ export function useRecordingLifecycle(): void {
   const { gpsIntervalS } = useSettings();
   useForegroundReporting();
   useForegroundPolling();
+  useJournalPruning();
   useTrailQueryInvalidation();
   useEffect(() => void trackingController.synchronise(), [trackingController, gpsIntervalS]);
 }

@@ -135,6 +135,8 @@ describe("deleting", () => {
     await pressButton("Delete");
 
     await screen.findByText("Trail deleted");
-    expect(await readRecordedTotals(runtime)).toMatchObject({ pointCount: 0, segmentCount: 0 });
+    await waitFor(async () =>
+      expect(await readRecordedTotals(runtime)).toMatchObject({ pointCount: 0, segmentCount: 0 }),
+    );
   });
 });

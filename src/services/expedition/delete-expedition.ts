@@ -12,30 +12,29 @@ import { updateExpedition } from "@/database/repositories/expedition-repository"
 import { clearActiveExpedition } from "@/database/repositories/settings-repository";
 import { createCheckpoint } from "@/utils/time-slicing";
 
+import { deleteFiles } from "../media/delete-files";
+import { deleteExpeditionJournals } from "../recording/prune-journals";
 import type { StorageContext } from "../storage-context";
 
 /** Removes a hidden expedition with its rows and files, in batches so that GPS fixes are stored in between. */
 export async function purgeExpedition({ database, fileStore }: StorageContext, expeditionId: string): Promise<void> {
   const checkpoint = createCheckpoint();
-  async function deleteFiles(paths: readonly string[]) {
-    for (const path of paths) {
-      await fileStore.delete(path);
-      await checkpoint();
-    }
-  }
-
   for (const table of ["log", "zone"] as const) {
     let batch;
     do {
       batch = await deleteRecordBatch(database, table, expeditionId);
-      await deleteFiles(batch.fileUris);
+      await deleteFiles(fileStore, batch.fileUris);
       await checkpoint();
     } while (batch.recordCount > 0);
   }
+  await deleteExpeditionJournals(database, expeditionId);
   while (await deleteTrackPointBatch(database, expeditionId)) await checkpoint();
   for (const attachmentsJson of await deleteExpeditionRow(database, expeditionId)) {
     const attachments = z.array(attachmentSchema).parse(JSON.parse(attachmentsJson));
-    await deleteFiles(attachments.map(({ fileUri }) => fileUri));
+    await deleteFiles(
+      fileStore,
+      attachments.map(({ fileUri }) => fileUri),
+    );
   }
 }
 

@@ -5,7 +5,7 @@ const EVENT_RANKS = { start: 0, resume: 0, fix: 1, pause: 2, stop: 3 } as const;
 const RANK_COUNT = 4;
 
 /** Orders the events of a trail. Two fixes with the same key are duplicates. */
-export function getSortKey({ type, timestamp }: RecordingEvent): number {
+export function getSortKey({ type, timestamp }: Pick<RecordingEvent, "type" | "timestamp">): number {
   return timestamp * RANK_COUNT + EVENT_RANKS[type];
 }
 

@@ -1,3 +1,4 @@
+import type { FixEvent } from "@/data/recording";
 import type { LocationFix } from "@/data/services/location-provider";
 import { getDistanceM } from "@/utils/geo/distance";
 
@@ -6,9 +7,10 @@ const MIN_STEP_M = 3;
 const MAX_SPEED_MPS = 100;
 const MIN_MOVING_SPEED_MPS = 0.2;
 const DRIFT_RADIUS_COUNT = 2;
-/** An accuracy radius holds 68% of the errors, so over a long rest some fixes wander beyond two of them. */
-const LONG_REST_DRIFT_RADIUS_COUNT = 3;
-const LONG_REST_MS = 60_000;
+/** An accuracy radius holds 68% of the errors, so the fixes of a long rest also exceed two of them. */
+const TORTUOUS_DRIFT_RADIUS_COUNT = 3;
+/** Path length divided by displacement. It is near 1 for a walk, however slow, and grows without limit at rest. */
+const MAX_MOVING_TORTUOSITY = 2;
 /** Receivers deliver with jitter, so a fix may come this much earlier than the interval. */
 const MIN_INTERVAL_FRACTION = 0.8;
 
@@ -33,15 +35,16 @@ export function isJump(previous: LocationFix, fix: LocationFix): boolean {
   return getDistanceM(previous, fix) > Math.max(reachableM, (previous.accuracyM ?? 0) + (fix.accuracyM ?? 0));
 }
 
-function isStationaryDrift(previous: LocationFix, fix: LocationFix): boolean {
+function isStationaryDrift(previous: LocationFix, fix: LocationFix, pathLengthM: number): boolean {
   const isAtRest = fix.speedMps !== null && fix.speedMps >= 0 && fix.speedMps < MIN_MOVING_SPEED_MPS;
-  const isLongRest = fix.timestamp - previous.timestamp > LONG_REST_MS;
-  const radiusCount = isLongRest ? LONG_REST_DRIFT_RADIUS_COUNT : DRIFT_RADIUS_COUNT;
-  return isAtRest && getDistanceM(previous, fix) <= radiusCount * (fix.accuracyM ?? 0);
+  const displacementM = getDistanceM(previous, fix);
+  const isTortuous = pathLengthM > MAX_MOVING_TORTUOSITY * displacementM;
+  const radiusCount = isTortuous ? TORTUOUS_DRIFT_RADIUS_COUNT : DRIFT_RADIUS_COUNT;
+  return isAtRest && displacementM <= radiusCount * (fix.accuracyM ?? 0);
 }
 
-/** Whether a usable fix becomes the point after `previous`. */
-export function isNextPoint(previous: LocationFix, fix: LocationFix, gpsIntervalS: number): boolean {
-  const isDue = fix.timestamp - previous.timestamp >= MIN_INTERVAL_FRACTION * (gpsIntervalS * 1000);
-  return isDue && isFarEnough(previous, fix) && !isStationaryDrift(previous, fix);
+/** Whether a usable fix becomes the point after `previous`. `pathLengthM` runs through the fixes between them. */
+export function isNextPoint(previous: LocationFix, fix: FixEvent, pathLengthM: number): boolean {
+  const isDue = fix.timestamp - previous.timestamp >= MIN_INTERVAL_FRACTION * (fix.gpsIntervalS * 1000);
+  return isDue && isFarEnough(previous, fix) && !isStationaryDrift(previous, fix, pathLengthM);
 }

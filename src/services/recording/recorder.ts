@@ -13,7 +13,8 @@ import { ObservableValue } from "@/utils/observable-value";
 import { createTrail } from "./create-trail";
 import { orderCommandAfter, sortEvents } from "./event-order";
 import { limitQueue } from "./limit-queue";
-import { loadOpenTrail, storeEvents } from "./store-events";
+import { loadOpenTrail } from "./load-open-trail";
+import { storeEvents } from "./store-events";
 import { advanceProgress } from "./trail-builder";
 
 /** Keeps each transaction short, and a retry on a full disk cheap. */

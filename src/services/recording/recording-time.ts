@@ -8,9 +8,14 @@ export function hasGapBefore(segment: SegmentProgress, time: number): boolean {
   return time - segment.lastActivityAt > MAX_SILENCE_MS;
 }
 
-/** When the segment ends if it is closed at `time`. */
+export function isAwaitingFirstFix({ pointCount, startedAt, lastActivityAt }: SegmentProgress): boolean {
+  return pointCount === 0 && lastActivityAt === startedAt;
+}
+
+/** When the segment ends if it is closed at `time`. Without any fix there is no gap, so the commands alone decide. */
 export function getSegmentEnd(segment: SegmentProgress, time: number): number {
-  return hasGapBefore(segment, time) ? segment.lastActivityAt : Math.max(time, segment.lastActivityAt);
+  const endsAtLastFix = hasGapBefore(segment, time) && !isAwaitingFirstFix(segment);
+  return endsAtLastFix ? segment.lastActivityAt : Math.max(time, segment.lastActivityAt);
 }
 
 export function getOpenSegmentDurationMs(trail: TrailProgress | null, now: number): number {

@@ -8,12 +8,15 @@ import { isFarEnough, isJump, isNextPoint } from "./point-filter";
 const JUMP_CONFIRMATION_MS = 30_000;
 const MIN_CONFIRMING_FIX_COUNT = 2;
 
-export interface IndexedFix {
+interface IndexedFix {
   pointIndex: number;
   fix: LocationFix;
 }
 
-export function createSegmentProgress(segment: number, { timestamp, utcOffsetMin }: RecordingEvent): SegmentProgress {
+export function createSegmentProgress(
+  segment: number,
+  { timestamp, utcOffsetMin }: Pick<RecordingEvent, "timestamp" | "utcOffsetMin">,
+): SegmentProgress {
   return {
     segment,
     startedAt: timestamp,
@@ -24,6 +27,7 @@ export function createSegmentProgress(segment: number, { timestamp, utcOffsetMin
     lastActivityAt: timestamp,
     lastStoredFix: null,
     lastPlausibleFix: null,
+    unstoredPathLengthM: 0,
     jumpEvents: [],
   };
 }
@@ -66,7 +70,7 @@ export class SegmentBuilder {
 
   /** Stores the last fix even if it was early or looked like drift, so that the segment keeps its full length. */
   close(endedAt: number): void {
-    if (this.hasWrongFirstPoint()) this.replaceFirstPoint();
+    if (this.hasWrongFirstPoint() && !this.isLastPointConfirmed()) this.replaceFirstPoint();
     const { lastStoredFix, lastPlausibleFix } = this.progress;
     if (lastStoredFix && lastPlausibleFix && isFarEnough(lastStoredFix, lastPlausibleFix)) {
       this.addPoint(lastPlausibleFix);
@@ -82,10 +86,19 @@ export class SegmentBuilder {
     return getDistanceM(lastJumpFix, fix) < getDistanceM(lastPlausibleFix, fix);
   }
 
+  /** Whether the fixes agreed with the last point for long enough to outweigh an unconfirmed jump. */
+  private isLastPointConfirmed(): boolean {
+    const { lastStoredFix, lastPlausibleFix } = this.progress;
+    if (!lastStoredFix || !lastPlausibleFix) return false;
+    return lastPlausibleFix.timestamp - lastStoredFix.timestamp >= JUMP_CONFIRMATION_MS;
+  }
+
   private addPlausibleFix(event: FixEvent): void {
-    const { lastStoredFix } = this.progress;
-    this.update({ lastPlausibleFix: event, jumpEvents: [] });
-    if (!lastStoredFix || isNextPoint(lastStoredFix, event, event.gpsIntervalS)) this.addPoint(event);
+    const { lastStoredFix, lastPlausibleFix } = this.progress;
+    const stepM = lastPlausibleFix ? getDistanceM(lastPlausibleFix, event) : 0;
+    const unstoredPathLengthM = this.progress.unstoredPathLengthM + stepM;
+    this.update({ lastPlausibleFix: event, unstoredPathLengthM, jumpEvents: [] });
+    if (!lastStoredFix || isNextPoint(lastStoredFix, event, unstoredPathLengthM)) this.addPoint(event);
   }
 
   private addPoint(fix: LocationFix): void {
@@ -95,6 +108,7 @@ export class SegmentBuilder {
     this.newPoints.push({ pointIndex: pointCount, fix });
     this.update({
       lastStoredFix: fix,
+      unstoredPathLengthM: 0,
       pointCount: pointCount + 1,
       distanceM: distanceM + stepM,
       distanceMByDay: { ...distanceMByDay, [day]: (distanceMByDay[day] ?? 0) + stepM },

@@ -1,30 +1,17 @@
 import type { RecordingEvent, TrailProgress } from "@/data/recording";
-import {
-  deleteEventsAfter,
-  findCheckpointBefore,
-  findJournalledTrail,
-  listEventsAfter,
-} from "@/database/repositories/journal-repository";
+import { deleteEventsAfter, findJournalledTrail, findJournalTail } from "@/database/repositories/journal-repository";
 import { truncateSegments } from "@/database/repositories/segment-repository";
 import { upsertRecordedPoint } from "@/database/repositories/track-point-repository";
-import { findOpenTrailId } from "@/database/repositories/trail-repository";
 import type { Database } from "@/database/schema";
 
 import { appendEvents } from "./append-events";
 import { getSortKey, sortEvents } from "./event-order";
-import { advanceProgress } from "./trail-builder";
 
-export interface StoredEvents {
+interface StoredEvents {
   /** Null when no trail is open afterwards. */
   openTrail: TrailProgress | null;
   /** Whether a late fix changed what was already stored. */
   isCorrection: boolean;
-}
-
-export async function loadOpenTrail(database: Database): Promise<TrailProgress | null> {
-  const trailId = await findOpenTrailId(database);
-  const checkpoint = trailId === null ? null : await findCheckpointBefore(database, trailId, Number.MAX_SAFE_INTEGER);
-  return checkpoint && advanceProgress(checkpoint, await listEventsAfter(database, checkpoint));
 }
 
 /** Removes what the events after `checkpoint` stored. */
@@ -38,15 +25,15 @@ async function rewindTrail(transaction: Database, checkpoint: TrailProgress): Pr
   }
 }
 
-/** Replays the trail with the sorted `events` in their place. Returns null when they add nothing. */
+/** Replays the trail with the sorted `events` merged in. Returns null when they add nothing, or the journal cannot be replayed. */
 async function mergeLateEvents(
   transaction: Database,
   trailId: string,
   events: readonly RecordingEvent[],
 ): Promise<TrailProgress | null> {
-  const checkpoint = events[0] && (await findCheckpointBefore(transaction, trailId, getSortKey(events[0])));
-  if (!checkpoint) return null;
-  const journalledEvents = await listEventsAfter(transaction, checkpoint);
+  const tail = events[0] && (await findJournalTail(transaction, trailId, getSortKey(events[0])));
+  if (!tail) return null;
+  const { checkpoint, events: journalledEvents } = tail;
   const mergedEvents = sortEvents([...journalledEvents, ...events]);
   if (mergedEvents.length === journalledEvents.length) return null;
   await rewindTrail(transaction, checkpoint);

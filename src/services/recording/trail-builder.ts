@@ -3,7 +3,7 @@ import type { CommandEvent, FixEvent, RecordingEvent, TrailProgress } from "@/da
 
 import { getSortKey } from "./event-order";
 import { hasUsableAccuracy, hasValidPosition } from "./point-filter";
-import { getSegmentEnd, hasGapBefore } from "./recording-time";
+import { getSegmentEnd, hasGapBefore, isAwaitingFirstFix } from "./recording-time";
 import { createSegmentProgress, SegmentBuilder } from "./segment-builder";
 
 /** The states in which each event applies. A new trail is `paused` until its `start` event. */
@@ -86,13 +86,12 @@ export class TrailBuilder {
   }
 
   private splitAtGap(segment: SegmentBuilder, event: FixEvent): SegmentBuilder {
-    const { pointCount, startedAt, lastActivityAt } = segment.progress;
-    if (pointCount === 0 && lastActivityAt === startedAt) {
+    if (isAwaitingFirstFix(segment.progress)) {
       // Nothing precedes the gap, so the segment starts later instead of leaving an empty one behind.
       segment.progress = createSegmentProgress(segment.progress.segment, event);
       return segment;
     }
-    this.closeSegment(segment, lastActivityAt);
+    this.closeSegment(segment, segment.progress.lastActivityAt);
     return this.startSegment(event);
   }
 
