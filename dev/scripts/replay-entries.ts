@@ -1,15 +1,22 @@
 import { z } from "zod";
 
+import { instantSchema } from "@/data/entities/fields";
+import { recordingCommandSchema, type RecordingCommand } from "@/data/recording";
+import type { Recorder } from "@/services/recording/recorder";
 import { EXPEDITION_ID } from "@test/builders";
 import { readRecordedTotals } from "@test/recording-actions";
 import { createSeededDevice } from "@test/seed";
 
 const optionalNumberSchema = z.number().nullable().default(null);
 
-const commandSchema = z.object({ timestamp: z.number(), command: z.enum(["start", "pause", "resume", "stop"]) });
+/** iOS reports fractions of a millisecond. */
+const timestampSchema = z.number().transform(Math.round).pipe(instantSchema);
+
+const commandSchema = z.object({ timestamp: timestampSchema, command: recordingCommandSchema });
 
 const fixSchema = z.object({
-  timestamp: z.number(),
+  timestamp: timestampSchema,
+  command: z.undefined().optional(),
   lat: z.number(),
   lon: z.number(),
   accuracyM: optionalNumberSchema,
@@ -17,7 +24,17 @@ const fixSchema = z.object({
   altitudeM: optionalNumberSchema,
 });
 
-export const replayEntriesSchema = z.array(z.union([commandSchema, fixSchema]));
+const entrySchema = z.discriminatedUnion("command", [commandSchema, fixSchema], {
+  error: "Expected a fix, or a command: start, pause, resume or stop",
+});
+
+export const replayEntriesSchema = z.array(entrySchema);
+
+async function runCommand(recorder: Recorder, command: RecordingCommand): Promise<void> {
+  if (command !== "start") await recorder[command]();
+  // As in the app, a second start leaves the open trail as it is.
+  else if (!recorder.status.get().trail) await recorder.start(EXPEDITION_ID);
+}
 
 /** Delivers the entries, in order, to the real recorder on a temporary database. */
 export async function replayEntries(entries: z.infer<typeof replayEntriesSchema>) {
@@ -26,10 +43,8 @@ export async function replayEntries(entries: z.infer<typeof replayEntriesSchema>
   for (const entry of entries) {
     latestTime = Math.max(latestTime, entry.timestamp);
     // A late fix does not turn the clock back.
-    device.clock.time = "command" in entry ? entry.timestamp : latestTime;
-    if (!("command" in entry)) await device.locationProvider.deliverBatch([entry]);
-    else if (entry.command === "start") await runtime.recorder.start(EXPEDITION_ID);
-    else await runtime.recorder[entry.command]();
+    device.clock.time = entry.command ? entry.timestamp : latestTime;
+    await (entry.command ? runCommand(runtime.recorder, entry.command) : device.locationProvider.deliverBatch([entry]));
   }
   await runtime.trackingController.synchronise();
   return readRecordedTotals(runtime);

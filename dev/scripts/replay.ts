@@ -15,6 +15,9 @@ async function printTotals(inputPath: string | undefined): Promise<void> {
   if (!entries.success) {
     throw new Error(`${inputPath} must be an array of fixes and commands:\n${z.prettifyError(entries.error)}`);
   }
+  if (!entries.data.some(({ command }) => command === "start")) {
+    console.warn(`${inputPath} has no "start" command, so no fix is recorded`);
+  }
   console.log(JSON.stringify(await replayEntries(entries.data)));
 }
 
