@@ -93,7 +93,8 @@ export class NodeFileStore implements FileStore {
   }
 
   delete(path: string) {
-    return runBlocking(() => fs.rmSync(this.getAbsolutePath(path), { recursive: true, force: true }));
+    // Off the JavaScript thread, as in the device adapter.
+    return fs.promises.rm(this.getAbsolutePath(path), { recursive: true, force: true });
   }
 
   getFreeBytes() {
