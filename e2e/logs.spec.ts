@@ -91,3 +91,21 @@ for (const category of ["Wildlife", "Threat"]) {
     await expect(page.getByRole("button", { name: "Camera", exact: true })).toBeInViewport({ ratio: 1 });
   });
 }
+
+test("a date chosen in the calendar is stored with the same time of day", async ({ page, preview }) => {
+  await openLogForm(page, preview, "Water");
+  await preview.fillField("Title", "Spring outflow");
+  await preview.pressButton("Save");
+  await expect(getMarker(page, "Water log")).toBeVisible();
+  await preview.queryDatabase(`UPDATE log SET observedAt = ${Date.parse("2026-06-20T08:30Z")}, utcOffsetMin = 120`);
+  await openLogDetail(page, preview, "Spring outflow");
+  await preview.pressButton("Edit");
+
+  await preview.pressButton("Date: 20 Jun 2026");
+  await page.getByTestId("react-native-paper-dates-day-2026-5-9").click();
+  await preview.pressButton("Save");
+
+  await expect
+    .poll(() => preview.queryDatabase("SELECT observedAt, localDay FROM log"))
+    .toEqual([{ observedAt: Date.parse("2026-06-09T08:30Z"), localDay: "2026-06-09" }]);
+});

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "@/constants/layout";
 import { playHaptic } from "@/hooks/haptics";
 import { parseCount, stepCount } from "@/services/log/log-input";
 
 import { IconButton } from "../control/icon-button";
+import { Text } from "../display/text";
 import { TextField } from "../form/text-field";
 
 interface Props {
@@ -22,25 +24,32 @@ export function CountField({ value, onChange, errorMessage }: Props) {
   }
 
   return (
-    <TextField
-      label={t(parseCount(value) === 0 ? "log.count.absent" : "log.count.label")}
-      aria-label={t("log.count.label")}
-      placeholder={t("log.count.placeholder")}
-      value={value}
-      onChangeText={onChange}
-      errorMessage={errorMessage}
-      keyboardType="number-pad"
-      selectTextOnFocus
-      trailing={
-        <View style={styles.buttons}>
-          <IconButton variant="tonal" icon="minus" label={t("log.count.decrease")} onPress={() => changeCount(-1)} />
-          <IconButton variant="tonal" icon="plus" label={t("log.count.increase")} onPress={() => changeCount(1)} />
-        </View>
-      }
-    />
+    <>
+      <TextField
+        label={t("log.count.label")}
+        placeholder={t("log.count.placeholder")}
+        value={value}
+        onChangeText={onChange}
+        errorMessage={errorMessage}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        trailing={
+          <View style={styles.buttons}>
+            <IconButton variant="tonal" icon="minus" label={t("log.count.decrease")} onPress={() => changeCount(-1)} />
+            <IconButton variant="tonal" icon="plus" label={t("log.count.increase")} onPress={() => changeCount(1)} />
+          </View>
+        }
+      />
+      {parseCount(value) === 0 && (
+        <Text variant="bodySmall" tone="muted" aria-live="polite" style={styles.caption}>
+          {t("log.count.absent")}
+        </Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: 3, paddingRight: 3 },
+  caption: { paddingHorizontal: SPACING.md, paddingTop: 2 },
 });
