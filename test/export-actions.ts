@@ -49,6 +49,10 @@ export function parseGeoJson(text: string): FeatureCollection {
   return JSON.parse(text) as FeatureCollection;
 }
 
+export async function exportFirstFeature(data: SeedData) {
+  return parseGeoJson((await exportSeedData(data, "geojson")).text).features[0];
+}
+
 export function parseXml(text: string): Document {
   return new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, "text/xml");
 }
