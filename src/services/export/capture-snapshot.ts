@@ -3,30 +3,23 @@ import type { ExportFormat } from "@/data/export-format";
 import type { RecordSelection } from "@/data/record-selection";
 import { UserFacingError } from "@/data/user-facing-error";
 import { getExpedition } from "@/database/repositories/expedition-repository";
-import { formatPointRange, listSegmentExtents } from "@/database/repositories/export-point-repository";
+import { listSegmentExtents } from "@/database/repositories/export-point-repository";
 import {
   getLongTextByteSize,
   listExpeditionRecordIds,
-  listLogsByIds,
   listMediaByOwnerIds,
   listTrailsByIds,
   listZoneColours,
-  listZoneRowsByIds,
 } from "@/database/repositories/export-repository";
-import { parseZoneRow } from "@/database/repositories/zone-repository";
 import type { Database } from "@/database/schema";
 import type { ExportSegment, ExportSource } from "@/formats/export/export-source";
 import { i18n } from "@/i18n";
 import { chunkArray } from "@/utils/chunk-array";
 
 import type { StorageContext } from "../storage-context";
+import { createPageReaders, RECORD_PAGE_LENGTH } from "./create-page-readers";
 import { findScopeProblem, limitScopeToFormat, resolveScope } from "./export-scope";
 import { planPointPages } from "./plan-point-pages";
-import { assertUnchanged } from "./stale-snapshot-error";
-
-const RECORD_PAGE_LENGTH = 250;
-// A zone can have 5,000 vertices.
-const ZONE_PAGE_LENGTH = 25;
 
 export interface ExportTarget {
   expeditionId: string;
@@ -65,33 +58,10 @@ function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Ite
   else groups.set(key, [item]);
 }
 
-function createPageReaders(database: Database, ids: RecordSelection) {
-  return {
-    async forEachLog(visit) {
-      for (const pageIds of chunkArray(ids.log, RECORD_PAGE_LENGTH)) {
-        const logs = await listLogsByIds(database, pageIds);
-        assertUnchanged("log count", logs.length, pageIds.length);
-        for (const log of logs) await visit(log);
-      }
-    },
-    async forEachZone(visit) {
-      for (const pageIds of chunkArray(ids.zone, ZONE_PAGE_LENGTH)) {
-        const rows = await listZoneRowsByIds(database, pageIds);
-        assertUnchanged("zone count", rows.length, pageIds.length);
-        for (const row of rows) await visit(parseZoneRow(row));
-      }
-    },
-    async formatPoints(page, template) {
-      const points = await formatPointRange(database, page, template);
-      assertUnchanged("page checksum", points?.checksum, page.checksum);
-      return points?.text ?? "";
-    },
-  } satisfies Partial<ExportSource>;
-}
-
 /**
  * Fixes which records, points and media an export holds, so that all its files agree while recording continues. Rows
- * that are added later are left out. A read throws `StaleSnapshotError` when a captured row is gone or a late fix has rewritten points.
+ * that are added later are left out. A read throws `StaleSnapshotError` when a captured record is gone or edited, or a
+ * late fix has rewritten points.
  */
 export async function captureSnapshot(
   { database, clock }: StorageContext,
@@ -129,6 +99,6 @@ export async function captureSnapshot(
     mediaByOwnerId,
     hasMediaFiles: false,
     longTextByteSize,
-    ...createPageReaders(database, ids),
+    ...createPageReaders(database, ids, target.format === "zip"),
   };
 }

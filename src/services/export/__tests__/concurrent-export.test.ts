@@ -1,7 +1,7 @@
 import { trailSchema } from "@/data/entities/trail";
-import { BACKUP_ENTRY_NAMES } from "@/formats/backup/backup-format";
+import { BACKUP_ENTRY_NAMES, BACKUP_MANIFEST_ENTRY_NAME } from "@/formats/backup/backup-format";
 import { getPathLengthM } from "@/utils/geo/distance";
-import { buildLog, EXPEDITION_ID } from "@test/builders";
+import { buildLog, buildZone, EXPEDITION_ID } from "@test/builders";
 import {
   exportFromDevice,
   listElementTexts,
@@ -90,7 +90,7 @@ it("starts again when a late fix rewrites the captured points", async () => {
   });
 });
 
-it("leaves a log that is deleted during the export out of every file", async () => {
+it("keeps a log that is deleted after the export has read it in every file", async () => {
   const seededDevice = await createSeededDevice({ logs: LONG_LOGS });
   runDuringFirstWrite(seededDevice, () =>
     seededDevice.runtime.database.deleteFrom("log").where("observedAt", "=", 0).execute(),
@@ -98,10 +98,33 @@ it("leaves a log that is deleted during the export out of every file", async () 
 
   const { bytes } = await exportFromDevice(seededDevice, "zip");
 
-  expect(parseGeoJson(readEntry(bytes, "expedition.geojson").toString()).features).toHaveLength(119);
-  expect(parseCsv(readEntry(bytes, "logs.csv").toString())).toHaveLength(119);
+  expect(parseGeoJson(readEntry(bytes, "expedition.geojson").toString()).features).toHaveLength(120);
+  expect(parseCsv(readEntry(bytes, "logs.csv").toString())).toHaveLength(120);
 });
 
+it("leaves a zone that is deleted before the export has read it out of every file", async () => {
+  const seededDevice = await createSeededDevice({ logs: LONG_LOGS, zones: [buildZone()] });
+  runDuringFirstWrite(seededDevice, () => seededDevice.runtime.database.deleteFrom("zone").execute());
+
+  const { bytes } = await exportFromDevice(seededDevice, "zip");
+
+  expect(parseGeoJson(readEntry(bytes, "expedition.geojson").toString()).features).toHaveLength(120);
+  expect(readJsonLines(bytes, BACKUP_MANIFEST_ENTRY_NAME)).toMatchObject([{ rowCounts: { zone: 0 } }]);
+});
+
+it("writes the same version of a zone in every file when it is edited between two of them", async () => {
+  const zones = LONG_LOGS.map(({ notes }) => buildZone({ notes }));
+  const seededDevice = await createSeededDevice({ zones });
+  runDuringFirstWrite(seededDevice, () =>
+    seededDevice.runtime.database.updateTable("zone").set({ name: "Renamed", updatedAt: 1 }).execute(),
+  );
+
+  const { bytes } = await exportFromDevice(seededDevice, "zip");
+
+  const [firstFeature] = parseGeoJson(readEntry(bytes, "expedition.geojson").toString()).features;
+  expect(firstFeature?.properties).toMatchObject({ name: "Renamed" });
+  expect(parseCsv(readEntry(bytes, "zones.csv").toString())[0]).toMatchObject({ name: "Renamed" });
+});
 it("leaves no file of an expedition that is deleted during its export", async () => {
   const seededDevice = await createSeededDevice({ logs: [buildLog()] });
   runDuringFirstWrite(seededDevice, () => deleteExpedition(seededDevice.runtime, EXPEDITION_ID));
