@@ -127,8 +127,9 @@ export class Recorder {
 
   private async submitEvents(events: RecordingEvent[]): Promise<void> {
     const previousTrail = this.status.get().trail;
-    this.queuedEvents = limitQueue(this.queuedEvents.concat(events), ({ type }) => type === "fix");
+    this.queuedEvents = this.queuedEvents.concat(events);
     await this.storeQueuedEvents();
+    this.queuedEvents = limitQueue(this.queuedEvents, ({ type }) => type === "fix");
     const status = this.status.get();
     if (!status.isSaveFailing || !previousTrail) return;
     const trail = advanceProgress(previousTrail, events);

@@ -12,6 +12,8 @@ import {
 } from "@test/recording-actions";
 import type { SeededDevice } from "@test/seed";
 
+import { MAX_QUEUED_EVENT_COUNT } from "../limit-queue";
+
 let phone: SeededDevice;
 
 beforeEach(async () => {
@@ -25,6 +27,12 @@ describe("delivery", () => {
     await Promise.all([deliverBatch(phone, buildWalk(60)), deliverBatch(phone, buildWalk(60))]);
 
     expect(await readRecordedTotals(phone.runtime)).toMatchObject({ pointCount: 60, distanceM: expect.closeTo(590) });
+  });
+
+  it("stores every fix of a batch that is larger than the retry queue", async () => {
+    await deliverBatch(phone, buildWalk(MAX_QUEUED_EVENT_COUNT + 1));
+
+    expect(await readRecordedTotals(phone.runtime)).toMatchObject({ pointCount: 20_001 });
   });
 
   it("stores a batch that arrives after a later one", async () => {
