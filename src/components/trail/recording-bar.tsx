@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
@@ -41,15 +41,27 @@ export function RecordingBar() {
 
   const { icon, background, foreground } = BAR_STYLES[state];
   const color = colors[foreground];
+  const stateText = t(state === "saveFailed" ? "common.saveFailed" : `recording.state.${state}`);
+  const totalsText = totals && !isSaveFailing ? `${totals.elapsedTime} · ${formatQuantity(totals.distance)}` : null;
+  const label = [stateText, totalsText, t("recording.openMap")].filter(Boolean).join(" ");
   return (
-    <Touchable role="button" onPress={openMap} style={[styles.bar, { backgroundColor: colors[background] }]}>
+    <Touchable
+      role="button"
+      aria-label={label}
+      onPress={openMap}
+      style={[styles.bar, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} size={20} colour={color} />
-      <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.status, { color }]}>
-        {t(state === "saveFailed" ? "common.saveFailed" : `recording.state.${state}`)}
-        {totals && !isSaveFailing && (
-          <Text isTabular style={{ color }}>{`  ${totals.elapsedTime} · ${formatQuantity(totals.distance)}`}</Text>
+      <View style={styles.status}>
+        <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.statusText, { color }]}>
+          {stateText}
+        </Text>
+        {totalsText !== null && (
+          <Text isTabular maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.statusText, { color }]}>
+            {totalsText}
+          </Text>
         )}
-      </Text>
+      </View>
       <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
         {t("recording.openMap")}
       </Text>
@@ -66,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  status: { flex: 1 },
+  status: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
+  statusText: { flexShrink: 1 },
 });
