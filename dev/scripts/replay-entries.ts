@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { instantSchema } from "@/data/entities/fields";
 import { recordingCommandSchema, type RecordingCommand } from "@/data/recording";
+import { executeSql } from "@/database/execute-sql";
 import type { Recorder } from "@/services/recording/recorder";
 import { EXPEDITION_ID } from "@test/builders";
 import { readRecordedTotals } from "@test/recording-actions";
@@ -39,6 +40,8 @@ async function runCommand(recorder: Recorder, command: RecordingCommand): Promis
 /** Delivers the entries, in order, to the real recorder on a temporary database. */
 export async function replayEntries(entries: z.infer<typeof replayEntriesSchema>) {
   const { device, runtime } = await createSeededDevice();
+  // The database is temporary, and a disk flush per fix would take most of the time.
+  await executeSql(runtime.database, "PRAGMA synchronous=OFF");
   let latestTime = -Infinity;
   for (const entry of entries) {
     latestTime = Math.max(latestTime, entry.timestamp);
