@@ -1,40 +1,43 @@
 import { parse } from "papaparse";
 
+import { UserFacingError } from "@/data/user-facing-error";
+import { i18n } from "@/i18n";
+
 import { normaliseName } from "../import/normalise-name";
 import { createRefusal } from "../import/refusal";
+import { listPositionColumns, type PositionColumns } from "./csv-position-columns";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** The header may follow this many title rows and empty rows. */
 const MAX_LEADING_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
-// Each list is in order of preference. A suffix such as "(W)", which would change the sign, matches none.
-const UNIT_SUFFIX = "(?:dd|deg|degrees|dec|decimal|decimaldegrees|wgs84)?";
-const LAT_PATTERNS = [
-  new RegExp(`^(?:gps|decimal|dec)?(?:lat|latitude?|latitudine|breite|breitengrad)${UNIT_SUFFIX}n?$`),
-  /latitude$/,
-  /^(?:point)?y(?:coord|coordinate)?$/,
-];
-const LON_PATTERNS = [
-  new RegExp(`^(?:gps|decimal|dec)?(?:lon|lng|long|longitude?|longitudine|lange|langengrad)${UNIT_SUFFIX}e?$`),
-  /longitude$/,
-  /^(?:point)?x(?:coord|coordinate)?$/,
-];
+// Each list is in order of preference.
 const WKT_PATTERNS = [/^wkt(?:geom|geometry)?$/, /^(?:the)?geom(?:etry)?(?:wkt)?$/, /^footprintwkt$/];
 // A bare "coordinates" is left out, since tools disagree on the order of its values.
 const PAIR_PATTERNS = [/^lat(?:itude)?(?:lon|lng|long|longitude)$/, /^mgrs$/];
+const DATUM_PATTERNS = [/^geodeticdatum$/, /^(?:horizontal|map|gps)datum$/, /^datum$/];
 const PROJECTED_PATTERN = /^(?:utm)?(?:easting|northing)|^utm[exny]?$|^(?:rechts|hoch)wert$/;
 
 export interface CsvHeader {
   delimiter: string;
   rowIndex: number;
   columnNames: string[];
-  /** Column indexes; -1 when the file has no such column. It has both `latIndex` and `lonIndex`, or neither. */
-  latIndex: number;
-  lonIndex: number;
+  positionColumns: PositionColumns | null;
+  /** True when further columns could hold the position as well, so the choice is a guess. */
+  hasOtherPositionColumns: boolean;
   /** Both values in one cell, latitude first; used only in a file without the other position columns. */
   pairIndex: number;
+  /** Like the other indexes, -1 when the file has no such column. */
   wktIndex: number;
+  datumIndex: number;
+}
+
+/** In an archive, such a table is one of several, such as the repeat group of a form. */
+export class NoPositionColumnsError extends UserFacingError {
+  constructor() {
+    super(i18n.t("importing.refusals.noPositionColumns"));
+  }
 }
 
 function findColumn(names: readonly string[], patterns: readonly RegExp[]): number {
@@ -44,21 +47,23 @@ function findColumn(names: readonly string[], patterns: readonly RegExp[]): numb
 
 function readHeaderRow(cells: readonly string[], rowIndex: number, delimiter: string): CsvHeader | null {
   const names = cells.map(normaliseName);
-  const [latIndex, lonIndex] = [findColumn(names, LAT_PATTERNS), findColumn(names, LON_PATTERNS)];
+  const [positionColumns = null, ...otherColumns] = listPositionColumns(cells);
   const wktIndex = findColumn(names, WKT_PATTERNS);
-  const header = {
+  const pairIndex = positionColumns || wktIndex !== -1 ? -1 : findColumn(names, PAIR_PATTERNS);
+  if (!positionColumns && wktIndex === -1 && pairIndex === -1) return null;
+  // Beside an easting and a northing, x and y can be metres within a plot.
+  const mayBeLocalGrid =
+    names[positionColumns?.lon.degrees ?? -1] === "x" && findColumn(names, [PROJECTED_PATTERN]) !== -1;
+  return {
     delimiter,
     rowIndex,
     columnNames: cells.map((cell) => cell.trim()),
-    latIndex: -1,
-    lonIndex: -1,
-    pairIndex: -1,
+    positionColumns,
+    hasOtherPositionColumns: otherColumns.length > 0 || mayBeLocalGrid,
+    pairIndex,
     wktIndex,
+    datumIndex: findColumn(names, DATUM_PATTERNS),
   };
-  if (latIndex !== -1 && lonIndex !== -1) return { ...header, latIndex, lonIndex };
-  if (wktIndex !== -1) return header;
-  const pairIndex = findColumn(names, PAIR_PATTERNS);
-  return pairIndex === -1 ? null : { ...header, pairIndex };
 }
 
 /** Finds the first row that names position columns, and with it the delimiter. Counting delimiters would mistake decimal commas. */
@@ -69,14 +74,14 @@ export function readCsvHeader(text: string): CsvHeader {
       (cells, rowIndex) => ({ cells, rowIndex, delimiter }),
     ),
   );
-  const [header] = rows
-    .map(({ cells, rowIndex, delimiter }) => readHeaderRow(cells, rowIndex, delimiter))
-    .filter((candidate) => candidate !== null)
-    .sort((first, second) => first.rowIndex - second.rowIndex || second.columnNames.length - first.columnNames.length);
-  if (header) return header;
+  rows.sort((first, second) => first.rowIndex - second.rowIndex || second.cells.length - first.cells.length);
+  for (const { cells, rowIndex, delimiter } of rows) {
+    const header = readHeaderRow(cells, rowIndex, delimiter);
+    if (header) return header;
+  }
 
   const projectedRow = rows.find(({ cells }) => cells.some((cell) => PROJECTED_PATTERN.test(normaliseName(cell))));
   throw projectedRow
     ? createRefusal("projectedColumns", { row: projectedRow.rowIndex + 1 })
-    : createRefusal("noPositionColumns");
+    : new NoPositionColumnsError();
 }

@@ -1,8 +1,12 @@
+import { assertItemCount } from "../import/limits";
 import { parseDecimal } from "../import/parse-decimal";
 import { parsePointTime } from "../import/parse-time";
 import { mapInSlices, type ProgressCheckpoint } from "../import/progress-checkpoint";
 import { createSourcePoint, type SourceGeometry, type SourcePoint } from "../import/source-feature";
 import { isJsonObject, toJsonArray, toJsonObject, toJsonText, type JsonObject } from "./json-values";
+
+/** September 2001. */
+const MIN_UNIX_TIME_S = 1e9;
 
 function readNumber(value: unknown): number {
   return typeof value === "number" ? value : parseDecimal(toJsonText(value));
@@ -22,15 +26,26 @@ async function readLines(lines: unknown, checkpoint: ProgressCheckpoint): Promis
   return pointLists;
 }
 
-/** Lines are a track when they have times: in `coordinateProperties`, or in the `coordTimes` of older converters. */
+/** Gaia GPS and others write Unix time as a position's fourth value, where other tools write a measure. */
+function getPositionTimeText(position: unknown): string {
+  const value = toJsonArray(position)[3];
+  return typeof value === "number" && value >= MIN_UNIX_TIME_S ? String(value) : "";
+}
+
+/** Lines are a track when they have times: in `coordinateProperties`, in `coordTimes` or in their positions. */
 async function readLinesOrTrack(
   lines: unknown,
   properties: JsonObject,
   checkpoint: ProgressCheckpoint,
 ): Promise<SourceGeometry[]> {
   const { times = properties.coordTimes, altitudesM, accuraciesM } = toJsonObject(properties.coordinateProperties);
-  if (!Array.isArray(times)) return (await readLines(lines, checkpoint)).map((points) => ({ type: "line", points }));
+  const hasTimeList = Array.isArray(times);
+  const firstPosition = toJsonArray(toJsonArray(lines)[0])[0];
+  if (!hasTimeList && getPositionTimeText(firstPosition) === "") {
+    return (await readLines(lines, checkpoint)).map((points) => ({ type: "line", points }));
+  }
 
+  let firstTimeText = "";
   const segments: SourcePoint[][] = [];
   for (const line of toJsonArray(lines)) {
     const [lineTimes, lineAltitudes, lineAccuracies] = [times, altitudesM, accuraciesM].map(toJsonArray).map((values) =>
@@ -44,13 +59,16 @@ async function readLinesOrTrack(
       const accuracyM = readNumber(lineAccuracies?.[index]);
       if (Number.isFinite(altitudeM)) point.altitudeM = altitudeM;
       if (accuracyM >= 0 && accuracyM < Infinity) point.accuracyM = accuracyM;
-      point.recordedAt = lineTimes?.length === positions.length ? parsePointTime(toJsonText(lineTimes[index])) : NaN;
+      const timeText = hasTimeList ? toJsonText(lineTimes?.[index]) : getPositionTimeText(position);
+      firstTimeText ||= timeText;
+      // Times pair with positions by order, so none of them is reliable when their counts differ.
+      point.recordedAt = hasTimeList && lineTimes?.length !== positions.length ? NaN : parsePointTime(timeText);
       return point;
     });
     segments.push(points);
     await checkpoint();
   }
-  return [{ type: "track", segments }];
+  return [{ type: "track", segments, firstTimeText }];
 }
 
 export async function readGeoJsonGeometries(
@@ -61,6 +79,7 @@ export async function readGeoJsonGeometries(
   if (!isJsonObject(geometry)) return [];
   const type = toJsonText(geometry.type).toLowerCase();
   const parts = type.startsWith("multi") ? toJsonArray(geometry.coordinates) : [geometry.coordinates];
+  assertItemCount(parts.length);
   const geometries: SourceGeometry[] = [];
   switch (type) {
     case "point":

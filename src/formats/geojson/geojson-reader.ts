@@ -1,5 +1,6 @@
 import { MAX_NOTES_LENGTH } from "@/data/entities/fields";
 
+import { assertItemCount } from "../import/limits";
 import { scaleCheckpoint, type ProgressCheckpoint } from "../import/progress-checkpoint";
 import { createRefusal } from "../import/refusal";
 import type { SourceDocument, SourceFeature, SourceProperty } from "../import/source-feature";
@@ -7,8 +8,9 @@ import { readGeoJsonGeometries } from "./geojson-geometry-reader";
 import { readJson } from "./json-reader";
 import { isJsonObject, toJsonArray, toJsonObject, toJsonText, type JsonObject } from "./json-values";
 
-// WGS 84, and ETRS89 and NAD83, which differ from it by less than a phone's accuracy.
-const GEOGRAPHIC_CRS_PATTERN = /(?:CRS:?84|\b4326|\b4979|\b4258|\b4269)$/i;
+// WGS 84, and the systems that differ from it by less than a phone's accuracy: ETRS89, NAD83, GDA, NZGD2000, SIRGAS, JGD.
+const GEOGRAPHIC_CRS_PATTERN = /(?:CRS:?8[34]|\b(?:4326|4979|4258|4269|4617|6318|4283|7844|4167|4674|4612|6668))$/i;
+const STANDARD_MEMBERS = new Set(["type", "geometry", "properties", "bbox", "crs", "coordinates", "geometries"]);
 
 /** Files from before RFC 7946 may name another coordinate system. */
 function assertGeographicCrs({ crs }: JsonObject): void {
@@ -29,10 +31,14 @@ async function readFeature(value: unknown, checkpoint: ProgressCheckpoint): Prom
   const isBareGeometry = "coordinates" in feature || "geometries" in feature;
   const sourceProperties = toJsonObject(feature.properties);
   assertGeographicCrs(feature);
+  assertGeographicCrs(toJsonObject(feature.geometry));
   const properties = Object.keys(sourceProperties)
     .filter((name) => name !== "coordinateProperties" && name !== "coordTimes")
     .map((name): SourceProperty => [name, formatValue(sourceProperties[name])]);
-  if (!("id" in sourceProperties)) properties.push(["id", toJsonText(feature.id)]);
+  // The ID, and values that a tool wrote beside `properties` instead of inside.
+  for (const name of Object.keys(feature)) {
+    if (!STANDARD_MEMBERS.has(name) && !(name in sourceProperties)) properties.push([name, formatValue(feature[name])]);
+  }
   const geometries = await readGeoJsonGeometries(
     isBareGeometry ? feature : feature.geometry,
     sourceProperties,
@@ -50,6 +56,8 @@ export async function readGeoJson(text: string, checkpoint: ProgressCheckpoint):
   if (members.length > 0 && !members.some((member) => isJsonObject(member) && "type" in member)) {
     throw createRefusal("unsupportedFormat");
   }
+
+  assertItemCount(members.length);
 
   const features: SourceFeature[] = [];
   const featureCheckpoint = scaleCheckpoint(checkpoint, 0.7, 1);

@@ -1,42 +1,31 @@
-import { parseDecimal } from "../import/parse-decimal";
-import { parsePointTime } from "../import/parse-time";
+import { assertItemCount } from "../import/limits";
 import type { ProgressCheckpoint } from "../import/progress-checkpoint";
-import {
-  createSourcePoint,
-  type SourceDocument,
-  type SourceFeature,
-  type SourceGeometry,
-  type SourcePoint,
+import type {
+  SourceDocument,
+  SourceFeature,
+  SourceGeometry,
+  SourcePoint,
+  SourceProperty,
 } from "../import/source-feature";
 import { readDescription } from "../xml/html-reader";
 import { findChild, getAttribute, getChildText, listLeaves, type XmlElement } from "../xml/xml-element";
 import { readXml } from "../xml/xml-reader";
+import { readPosition, TrackReader } from "./gpx-point-reader";
 
-const USUAL_POSITION_PATTERN = /^\s+lat="([^"&]*)"\s+lon="([^"&]*)"/;
-
-function readPosition(element: XmlElement): SourcePoint {
-  // One match instead of two attribute scans, since most of a file is track points in this form.
-  const match = USUAL_POSITION_PATTERN.exec(element.attributeText);
-  return createSourcePoint(
-    parseDecimal(match?.[2] ?? getAttribute(element, "lon")),
-    parseDecimal(match?.[1] ?? getAttribute(element, "lat")),
-  );
+/** `Ford (deep after rain)`; empty for a route point without text. */
+function describeRoutePoint(element: XmlElement): string {
+  const name = getChildText(element, "name");
+  const remark = getChildText(element, "desc") || getChildText(element, "cmt");
+  return name === "" || remark === "" || remark === name ? name || remark : `${name} (${remark})`;
 }
 
-function readTrackPoint(element: XmlElement): SourcePoint {
-  const point = readPosition(element);
-  element.children.forEach((child) => {
-    if (child.name === "time") {
-      point.recordedAt = parsePointTime(child.text);
-    } else if (child.name === "ele") {
-      const altitudeM = parseDecimal(child.text);
-      if (Number.isFinite(altitudeM)) point.altitudeM = altitudeM;
-    } else if (child.name === "extensions") {
-      const accuracyM = parseDecimal(getChildText(child, "accuracyM"));
-      if (accuracyM >= 0 && accuracyM < Infinity) point.accuracyM = accuracyM;
-    }
-  });
-  return point;
+/** Some extensions are written as `<field name="depth" value="3"/>`. */
+function readProperty(leaf: XmlElement): SourceProperty {
+  if (leaf.attributeText === "") return [leaf.name, leaf.text];
+  return [
+    getAttribute(leaf, "name") || getAttribute(leaf, "key") || leaf.name,
+    leaf.text || getAttribute(leaf, "value"),
+  ];
 }
 
 /** Locus Map writes a whole marker image where the name of a symbol belongs. */
@@ -54,7 +43,7 @@ function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeatu
       feature.properties.push(["description", text]);
       feature.links.push(...links);
     } else if (!isEmbeddedIcon(child)) {
-      for (const { name, text } of listLeaves(child)) feature.properties.push([name, text]);
+      for (const leaf of listLeaves(child)) feature.properties.push(readProperty(leaf));
     }
   }
   return feature;
@@ -63,43 +52,40 @@ function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeatu
 /** Reads GPX 1.0 and 1.1, with their elements in any order. */
 export async function readGpx(text: string, checkpoint: ProgressCheckpoint): Promise<SourceDocument> {
   const features: SourceFeature[] = [];
-  const routePointNames: string[] = [];
-  let points: SourcePoint[] = [];
-  let segments: SourcePoint[][] = [];
+  const trackReader = new TrackReader();
+  const routePoints: SourcePoint[] = [];
+  const routePointTexts: string[] = [];
 
-  function takePoints(): SourcePoint[] {
-    const takenPoints = points;
-    points = [];
-    return takenPoints;
+  function addFeature(feature: SourceFeature): void {
+    features.push(feature);
+    assertItemCount(features.length);
   }
 
   // Each element becomes plain values as it ends, so the tree never holds more than one item.
   function consumeElement(element: XmlElement): boolean {
     switch (element.name) {
       case "trkpt":
-        points.push(readTrackPoint(element));
+        trackReader.addPoint(element);
         return true;
       case "rtept":
-        points.push(readPosition(element));
-        routePointNames.push(getChildText(element, "name"));
+        routePoints.push(readPosition(element));
+        routePointTexts.push(describeRoutePoint(element));
         return true;
       case "trkseg":
-        segments.push(takePoints());
+        trackReader.endSegment();
         return true;
       case "trk":
-        // Some tools leave out <trkseg>.
-        features.push(readFeature(element, { type: "track", segments: [...segments, takePoints()] }));
-        segments = [];
+        addFeature(readFeature(element, trackReader.takeTrack()));
         return true;
       case "rte": {
-        const route = readFeature(element, { type: "line", points: takePoints() });
-        const names = routePointNames.splice(0).filter((name) => name !== "");
-        route.properties.push(["via", names.join("; ")]);
-        features.push(route);
+        const route = readFeature(element, { type: "line", points: routePoints.splice(0) });
+        const texts = routePointTexts.splice(0).filter((pointText) => pointText !== "");
+        route.properties.push(["via", texts.join("; ")]);
+        addFeature(route);
         return true;
       }
       case "wpt":
-        features.push(readFeature(element, { type: "point", point: readPosition(element) }));
+        addFeature(readFeature(element, { type: "point", point: readPosition(element) }));
         return true;
       default:
         return false;
@@ -107,10 +93,9 @@ export async function readGpx(text: string, checkpoint: ProgressCheckpoint): Pro
   }
 
   const root = findChild(await readXml(text, checkpoint, consumeElement), "gpx");
-  // Some tools leave out <trk> as well.
-  if (segments.length > 0 || points.length > 0) {
-    features.push({ geometries: [{ type: "track", segments: [...segments, points] }], properties: [], links: [] });
-  }
+  // Some tools leave out <trk>.
+  const looseTrack = trackReader.takeTrack();
+  if (looseTrack.segments.length > 0) addFeature({ geometries: [looseTrack], properties: [], links: [] });
   // GPX 1.0 has no <metadata>.
   const metadata = findChild(root, "metadata") ?? root;
   return {

@@ -64,6 +64,16 @@ export class FeatureFields {
     return this.propertiesByField[field]?.filter((property) => this.isOpen(property)).map(({ value }) => value) ?? [];
   }
 
+  /** The values of the properties whose names belong to no field. */
+  listUnknownValues(): string[] {
+    return this.properties.filter(({ role }) => role.field === null).map(({ value }) => value);
+  }
+
+  /** True when the name of the field's preferred property says that it is in UTC, as `Time (UTC)` does. */
+  isNamedUtc(field: FieldName): boolean {
+    return this.propertiesByField[field]?.[0]?.role.isUtc ?? false;
+  }
+
   /** One `name: value` line for each property that was not taken. */
   listRemainingLines(): string[] {
     return this.properties

@@ -9,6 +9,8 @@ const FIELD_NAMES = {
     "label",
     "nombre",
     "nom",
+    "nome",
+    "naam",
     "waypoint",
     "sitename",
     "site",
@@ -17,10 +19,27 @@ const FIELD_NAMES = {
     "locationname",
   ],
   identifier: ["plotid", "siteid", "stationid", "pointid", "code", "id"],
-  notes: ["notes", "note", "description", "desc", "comments", "comment", "cmt", "remarks", "occurrenceremarks"],
+  notes: [
+    "notes",
+    "note",
+    "description",
+    "desc",
+    "comments",
+    "comment",
+    "cmt",
+    "remarks",
+    "occurrenceremarks",
+    "bemerkung",
+    "bemerkungen",
+    "notas",
+    "observaciones",
+    "remarques",
+    "commentaire",
+  ],
   category: ["category", "kind", "type"],
   dateTime: [
     "observedat",
+    "timeobservedat",
     "datetime",
     "timestamp",
     "when",
@@ -31,16 +50,35 @@ const FIELD_NAMES = {
     "observationdate",
     "observedon",
     "surveydate",
+    "datetimeoriginal",
+    "fecha",
+    "datum",
+    "data",
+    "starttime",
+    "start",
     "createdat",
     "created",
+    "timecreated",
+    "creationtime",
+    "submissiondate",
   ],
-  time: ["time", "eventtime", "timeofday"],
+  time: ["time", "eventtime", "timeofday", "uhrzeit", "zeit", "hora", "heure", "ora", "tijd"],
+  timeZone: ["timezone", "tz", "utcoffset"],
   endedAt: ["endedat"],
   updatedAt: ["updatedat"],
   utcOffsetMin: ["utcoffsetmin"],
-  accuracyM: ["accuracym", "accuracy", "acc", "horizontalaccuracy", "coordinateuncertaintyinmeters"],
+  accuracyM: [
+    "accuracym",
+    "accuracy",
+    "acc",
+    "horizontalaccuracy",
+    "positionalaccuracy",
+    "gpsaccuracy",
+    "coordinateuncertaintyinmeters",
+  ],
   speciesName: ["speciesname", "scientificname", "species", "taxon"],
   speciesCommonName: ["speciescommonname", "commonname", "vernacularname"],
+  taxonGroup: ["iconictaxonname", "class", "kingdom"],
   speciesTsn: ["speciestsn", "tsn"],
   count: ["count", "individualcount"],
   severity: ["severity"],
@@ -55,6 +93,8 @@ const REDUNDANT_EXPORT_NAMES = new Set(
   ),
 );
 
+const UTC_NAME_PATTERN = /^(?:utc|gmt)(?=date|time)|(?:utc|gmt)$/;
+
 const MAX_CACHED_NAME_COUNT = 1000;
 
 export type FieldName = keyof typeof FIELD_NAMES;
@@ -63,6 +103,7 @@ export interface PropertyRole {
   field: FieldName | null;
   /** Lower is preferred. */
   rank: number;
+  isUtc: boolean;
   isRedundantInExport: boolean;
 }
 
@@ -72,11 +113,13 @@ const rolesByName = new Map<string, PropertyRole>();
 
 function findPropertyRole(propertyName: string): PropertyRole {
   // Form tools number their attachment columns.
-  const name = normaliseName(propertyName).replace(/^(attachment|photo|image)\d+$/, "$1");
+  const fullName = normaliseName(propertyName).replace(/^(attachment|photo|image)\d+$/, "$1");
+  const name = fullName.replace(UTC_NAME_PATTERN, "");
   const field = FIELDS.find((candidate) => FIELD_NAMES[candidate].includes(name)) ?? null;
   return {
     field,
     rank: field ? FIELD_NAMES[field].indexOf(name) : 0,
+    isUtc: name !== fullName,
     isRedundantInExport: REDUNDANT_EXPORT_NAMES.has(name),
   };
 }

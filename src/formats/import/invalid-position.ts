@@ -1,7 +1,9 @@
+import { i18n } from "@/i18n";
+
 import { describeItem } from "./describe-issue";
 import type { RecordContext } from "./import-plan";
 import { createRefusal } from "./refusal";
-import type { SourcePoint } from "./source-feature";
+import { isValidPosition, type SourcePoint } from "./source-feature";
 
 const MAX_DEGREES = 360;
 
@@ -12,7 +14,14 @@ export function assertNotProjected({ item }: RecordContext, { lat, lon }: Source
   }
 }
 
+function describePosition(point: SourcePoint): string {
+  const { lat, lon } = point;
+  if (Number.isNaN(lat + lon)) return "";
+  const isValidIfSwapped = isValidPosition({ ...point, lat: lon, lon: lat });
+  return isValidIfSwapped ? i18n.t("importing.swappedPosition", { lat, lon }) : `${lat}, ${lon}`;
+}
+
 export function reportInvalidPosition(record: RecordContext, point: SourcePoint): void {
   assertNotProjected(record, point);
-  record.report("invalidPosition", Number.isNaN(point.lat + point.lon) ? "" : `${point.lat}, ${point.lon}`);
+  record.report("invalidPosition", describePosition(point));
 }

@@ -16,12 +16,18 @@ const MAX_TIME_TEXT_LENGTH = 60;
 const MONTH_NAMES = "january february march april may june july august september october november december".split(" ");
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const TIME_OF_DAY_PATTERN =
-  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+  /(?:T|,?\s+(?:at\s+)?)(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*(?:([+-])(\d\d?):?(\d\d)?)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/.:](\d{1,2})[-/.:](\d{1,2})|(\d\d)(\d\d))$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)(?!\d|[-/.]\d)/;
 const DAY_AND_MONTH_NAME_PATTERN = /^(\d{1,2})(?:st|nd|rd|th|\.)?[-/ ]?([a-z]{3,})[.,]?[-/ ]?(\d{4}|\d\d)$/i;
 const MONTH_NAME_AND_DAY_PATTERN = /^([a-z]{3,})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})$/i;
-const EPOCH_PATTERN = /^(?:(\d{9,10}(?:\.\d+)?)|\d{12,13})$/;
+/** `20260514T094107` and `202605140941`. */
+const COMPACT_TIME_PATTERN = /^((?:19|20)\d{6})[T_ ]?(\d\d)(\d\d)(\d\d)?(?!\d)/;
+/** Some devices write ISO 8601 with their locale's time separator, or with none. */
+const DOTTED_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)T(\d\d)\.?(\d\d)\.?(\d\d)/;
+const SHORT_YEAR_PATTERN = /^\d\d[-/.]\d\d[-/.]\d\d(?!\d)/;
+// `2026051409` is more likely an hour of that day than the year 2034.
+const EPOCH_PATTERN = /^(?!20\d\d(?:0\d|1[0-2])[0-3]\d[0-2]\d$)(?:(\d{9,10}(?:\.\d+)?)|\d{12,13})$/;
 
 function parseYear(text = ""): number {
   const year = Number(text);
@@ -41,6 +47,18 @@ export function detectDateOrder(text: string): DateOrder | "ambiguous" | null {
   if (first === second || (first > 12 && second > 12)) return null;
   if (first > 12) return "dayFirst";
   return second > 12 ? "monthFirst" : "ambiguous";
+}
+
+/** True for `26-05-14`, which is read with the year last although some countries write it first. */
+export function hasShortYear(text: string): boolean {
+  return SHORT_YEAR_PATTERN.test(text);
+}
+
+function expandCompactTime(text: string): string {
+  const [compactTime, date, hours, minutes, seconds = "00"] =
+    COMPACT_TIME_PATTERN.exec(text) ?? DOTTED_TIME_PATTERN.exec(text) ?? [];
+  if (compactTime === undefined) return text;
+  return `${date}T${hours}:${minutes}:${seconds}${text.slice(compactTime.length)}`;
 }
 
 function parseDateParts(text: string, order: DateOrder | null): DateParts | null {
@@ -81,8 +99,9 @@ function parseTimeOfDay(match: RegExpExecArray): ParsedTime | null {
 }
 
 /** Returns null for text that is no date, and for a numeric date whose reading depends on an `order` of null. */
-export function parseTime(text: string, order: DateOrder | null = null): ParsedTime | null {
-  if (text.length > MAX_TIME_TEXT_LENGTH) return null;
+export function parseTime(sourceText: string, order: DateOrder | null = null): ParsedTime | null {
+  if (sourceText.length > MAX_TIME_TEXT_LENGTH) return null;
+  const text = expandCompactTime(sourceText);
   const epochMatch = EPOCH_PATTERN.exec(text);
   if (epochMatch) return { wallClockMs: Math.round(Number(text) * (epochMatch[1] ? 1000 : 1)), zone: "utc" };
   const timeMatch = TIME_OF_DAY_PATTERN.exec(text);
@@ -90,6 +109,11 @@ export function parseTime(text: string, order: DateOrder | null = null): ParsedT
   const timeOfDay = timeMatch ? parseTimeOfDay(timeMatch) : { wallClockMs: 0, zone: null };
   if (dayStartMs === null || !timeOfDay) return null;
   return { wallClockMs: dayStartMs + timeOfDay.wallClockMs, zone: timeOfDay.zone };
+}
+
+/** Reads `UTC`, `+02:00` or `GMT-5`. Returns null for any other text, such as the name of a region. */
+export function parseZone(text: string): ParsedTime["zone"] {
+  return parseTime(`2000-01-01 00:00:00 ${text}`)?.zone ?? null;
 }
 
 const ISO_UTC_PATTERN = /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;

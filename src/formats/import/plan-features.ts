@@ -5,6 +5,7 @@ import { i18n } from "@/i18n";
 import { FeatureFields } from "./feature-fields";
 import type { DocumentContext, ImportPlan, RecordContext } from "./import-plan";
 import { reportInvalidPosition } from "./invalid-position";
+import { assertItemCount } from "./limits";
 import { planLog } from "./plan-log";
 import { planTrail } from "./plan-trail";
 import { planZone } from "./plan-zone";
@@ -37,7 +38,7 @@ async function planGeometry(
       return;
     }
     case "track": {
-      const trail = await planTrail(record, geometry.segments, checkpoint);
+      const trail = await planTrail(record, geometry, checkpoint);
       if (trail) plan.trails.push(trail);
       return;
     }
@@ -53,15 +54,19 @@ function getGeometries({ geometries }: SourceFeature, fields: FeatureFields): So
   return segments.length === geometries.length ? [{ type: "track", segments }] : geometries;
 }
 
-/** Adds to `plan` a record for each geometry, and an issue for everything that is skipped or changed. */
+/** Adds to `plan` a record for each geometry, and an issue for everything that is skipped or changed. Empties `features`. */
 export async function planFeatures(
   plan: ImportPlan,
-  features: readonly SourceFeature[],
+  features: SourceFeature[],
   document: DocumentContext,
   checkpoint: ProgressCheckpoint,
 ): Promise<void> {
   let featureIndex = 0;
-  for (const feature of features) {
+  let geometryCount = plan.logs.length + plan.zones.length + plan.trails.length;
+  const featureCount = features.length;
+  // Each feature is released once planned, so that memory never holds both forms of the whole file.
+  features.reverse();
+  for (let feature; (feature = features.pop());) {
     const fields = new FeatureFields(feature.properties);
     const name = truncateText(fields.peek("title"), MAX_TITLE_LENGTH);
     const item = { name, location: getFeatureLocation(feature, featureIndex++) };
@@ -70,6 +75,8 @@ export async function planFeatures(
     };
 
     const geometries = getGeometries(feature, fields);
+    geometryCount += geometries.length;
+    assertItemCount(geometryCount);
     if (geometries.length === 0) report("noGeometry");
     if (geometries.length > 1) report("splitIntoParts", i18n.t("importing.partCount", { count: geometries.length }));
     for (const geometry of geometries) {
@@ -81,7 +88,7 @@ export async function planFeatures(
         geometry,
         checkpoint,
       );
-      await checkpoint(featureIndex / features.length);
+      await checkpoint(featureIndex / featureCount);
     }
     if (geometries.length === 0) await checkpoint();
   }

@@ -21,6 +21,8 @@ import type { SourcePoint } from "./source-feature";
 // Three zeros after the separator could be thousands.
 const INTEGER_PATTERN = /^\d+(?:[.,]00?)?$/;
 const THOUSANDS_SPACE_PATTERN = /[ '](?=\d{3}\b)/g;
+/** How R, spreadsheets and databases write a missing value. */
+const MISSING_VALUE_PATTERN = /^(?:#?N\/?A|null|-)?$/i;
 
 const { parse: parseCategory, getLabel: getCategoryLabel } = createEnumLookup(LOG_CATEGORIES, (category) =>
   i18n.t(`common.logCategory.${category}`),
@@ -51,7 +53,11 @@ function takeValue<Value>({ fields, report }: RecordContext, field: FieldName, p
 function takeCategory({ fields, report }: RecordContext): LogCategory {
   const category = fields.take("category", parseCategory);
   if (category) return category;
-  if (fields.peek("speciesName") === "" && fields.peek("speciesCommonName") === "") return "waypoint";
+  const speciesNames = [fields.peek("speciesName"), fields.peek("speciesCommonName")];
+  if (speciesNames.every((name) => MISSING_VALUE_PATTERN.test(name))) return "waypoint";
+  const taxonGroups = fields.listOpenValues("taxonGroup");
+  if (taxonGroups.includes("Plantae")) return "vegetation";
+  if (taxonGroups.includes("Insecta")) return "insect";
   report("categoryAssumed");
   return "wildlife";
 }

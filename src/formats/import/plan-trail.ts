@@ -3,11 +3,12 @@ import { getDistanceM } from "@/utils/geo/distance";
 
 import type { PlannedSegment, PlannedTrail, RecordContext } from "./import-plan";
 import { assertNotProjected } from "./invalid-position";
+import { parseTime } from "./parse-time";
 import { CHECKPOINT_INTERVAL, type ProgressCheckpoint } from "./progress-checkpoint";
 import { takeMedia } from "./record-media";
 import { takeTitleAndNotes } from "./record-text";
 import { takeInstant, takeRecordTime, takeUtcOffsetMin, type RecordTime } from "./record-time";
-import { isValidPosition, type SourcePoint } from "./source-feature";
+import { isValidPosition, type SourcePoint, type SourceTrack } from "./source-feature";
 
 /** A receiver without a time writes 1970 or 1901, both before GPS time began. */
 const MIN_POINT_TIME = Date.parse("1980-01-07T00:00:00Z");
@@ -56,18 +57,20 @@ function extendTimeRange(range: Pick<PlannedSegment, "startedAt" | "endedAt">, t
   if (range.endedAt === null || time > range.endedAt) range.endedAt = time;
 }
 
-function takeStartTime(record: RecordContext, firstPointTime: number | null): RecordTime {
+function takeStartTime(record: RecordContext, firstPointTime: number | null, firstTimeText: string): RecordTime {
   if (firstPointTime === null) return takeRecordTime(record);
   // Another tool's date on a track may be that of its plan or upload, and stays in the notes.
   const exportedStart = record.fields.exportedRecordType === null ? null : takeInstant(record, "dateTime");
   const instant = Math.min(exportedStart ?? firstPointTime, firstPointTime);
-  return { instant, utcOffsetMin: takeUtcOffsetMin(record) ?? record.document.clock.getUtcOffsetMin(instant) };
+  const zone = parseTime(firstTimeText.trim())?.zone;
+  const impliedOffsetMin = typeof zone === "number" ? zone : record.document.clock.getUtcOffsetMin(instant);
+  return { instant, utcOffsetMin: takeUtcOffsetMin(record) ?? impliedOffsetMin };
 }
 
 /** Returns null, after reporting why, when the track has no valid point. */
 export async function planTrail(
   record: RecordContext,
-  sourceSegments: readonly SourcePoint[][],
+  { segments: sourceSegments, firstTimeText = "", unreadValueNames = [] }: SourceTrack,
   checkpoint: ProgressCheckpoint,
 ): Promise<PlannedTrail | null> {
   const track = new TrackCollector(record);
@@ -87,8 +90,9 @@ export async function planTrail(
     record.report("pointsDropped", i18n.t("importing.pointCount", { count: droppedPointCount }));
   if (droppedTimeCount > 0)
     record.report("pointTimesDropped", i18n.t("importing.pointCount", { count: droppedTimeCount }));
+  if (unreadValueNames.length > 0) record.report("pointValuesDropped", unreadValueNames.join(", "));
 
-  const { instant: startedAt, utcOffsetMin } = takeStartTime(record, track.startedAt);
+  const { instant: startedAt, utcOffsetMin } = takeStartTime(record, track.startedAt, firstTimeText);
   const endedAt = Math.max(startedAt, track.endedAt ?? startedAt, takeInstant(record, "endedAt") ?? startedAt);
   // A trail has no attachments, so this only reports its links and keeps them in the notes.
   takeMedia(record, 0);

@@ -20,14 +20,28 @@ export function getFileExtension(path: string): string {
   return /\.([^./]*)$/.exec(path)?.[1]?.toLowerCase() ?? "";
 }
 
+function splitLinks(text: string): string[] {
+  return text.split(/[;|\n]/).map((link) => link.trim());
+}
+
+/** Form tools name a photo's column after its question, so any value that names a file of the archive is a link. */
+function listImpliedLinks({ fields, document }: RecordContext): string[] {
+  return fields
+    .listUnknownValues()
+    .filter((text) => FILE_NAME_PATTERN.test(text))
+    .flatMap(splitLinks)
+    .filter((link) => MEDIA_TYPES.has(getFileExtension(link)) && !URL_PATTERN.test(link))
+    .filter((link) => document.findLinkedEntry(link) !== null);
+}
+
 /** The linked files that the archive holds, up to `maxCount`. Every other link stays in the notes; none is fetched. */
 export function takeMedia(record: RecordContext, maxCount = MAX_MEDIA_PER_RECORD): PlannedMedia[] {
   const { fields, report } = record;
-  const listedLinks = fields
-    .takeAll("media", (text) => FILE_NAME_PATTERN.test(text))
-    .flatMap((text) => text.split(/[;|\n]/));
+  const listedLinks = fields.takeAll("media", (text) => FILE_NAME_PATTERN.test(text)).flatMap(splitLinks);
   const media: PlannedMedia[] = [];
-  for (const link of new Set([...listedLinks, ...record.links].map((text) => text.trim()))) {
+  for (const link of new Set(
+    [...listedLinks, ...record.links, ...listImpliedLinks(record)].map((text) => text.trim()),
+  )) {
     if (link === "" || link.startsWith("#") || link.startsWith("data:")) continue;
     const entry = URL_PATTERN.test(link) ? null : record.document.findLinkedEntry(link);
     if (entry && media.some((planned) => planned.entry === entry)) continue;

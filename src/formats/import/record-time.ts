@@ -4,7 +4,7 @@ import { MINUTE_MS } from "@/utils/local-time";
 import type { FieldName } from "./field-names";
 import type { RecordContext } from "./import-plan";
 import { parseDecimal } from "./parse-decimal";
-import { parseTime, type ParsedTime } from "./parse-time";
+import { hasShortYear, parseTime, parseZone, type ParsedTime } from "./parse-time";
 
 export interface RecordTime {
   instant: number;
@@ -25,9 +25,26 @@ export function takeUtcOffsetMin({ fields }: RecordContext): number | null {
   return fields.take("utcOffsetMin", (text) => utcOffsetSchema.safeParse(parseDecimal(text)).data ?? null);
 }
 
+/** The zone of a time that names none itself: from a column of its own, the column's name, or the format. */
+function takeDefaultZone({ fields, document }: RecordContext): ParsedTime["zone"] {
+  const isUtc = document.isUtcByDefault || fields.isNamedUtc("time") || fields.isNamedUtc("dateTime");
+  return isUtc ? "utc" : fields.take("timeZone", parseZone);
+}
+
+/** Lists what makes a time that was read doubtful. */
+function reportTimeDoubts({ fields, report, document }: RecordContext): void {
+  const dateText = fields.peek("dateTime");
+  // A less preferred date, such as that of the upload, has taken its place.
+  const isDateUnread = fields.listOpenValues("dateTime")[0] === dateText && !parseTime(dateText, document.dateOrder);
+  if (isDateUnread) report("valueInNotes", dateText);
+  if (hasShortYear(dateText)) report("yearAssumed", dateText);
+  const [unreadTimeOfDay] = fields.listOpenValues("time");
+  if (unreadTimeOfDay !== undefined) report("valueInNotes", unreadTimeOfDay);
+}
+
 /** When the record was made. Without a readable time in the file, it is the time of the import. */
 export function takeRecordTime(record: RecordContext): RecordTime {
-  const { clock, importedAt, isUtcByDefault } = record.document;
+  const { clock, importedAt } = record.document;
   const statedOffsetMin = takeUtcOffsetMin(record);
   const time = takeParsedTime(record);
   if (!time) {
@@ -36,13 +53,12 @@ export function takeRecordTime(record: RecordContext): RecordTime {
     return { instant: importedAt, utcOffsetMin: clock.getUtcOffsetMin(importedAt) };
   }
 
-  const [unreadTimeOfDay] = record.fields.listOpenValues("time");
-  if (unreadTimeOfDay !== undefined) record.report("valueInNotes", unreadTimeOfDay);
-
-  const { wallClockMs, zone } = time;
+  reportTimeDoubts(record);
+  const { wallClockMs } = time;
+  const zone = time.zone ?? takeDefaultZone(record);
   if (typeof zone === "number")
     return { instant: wallClockMs - zone * MINUTE_MS, utcOffsetMin: statedOffsetMin ?? zone };
-  if (zone === "utc" || isUtcByDefault) {
+  if (zone === "utc") {
     return { instant: wallClockMs, utcOffsetMin: statedOffsetMin ?? clock.getUtcOffsetMin(wallClockMs) };
   }
   if (statedOffsetMin === null) record.report("timeZoneAssumed");

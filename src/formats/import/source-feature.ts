@@ -1,5 +1,5 @@
 import type { TrackPoint } from "@/data/entities/trail";
-import type { ImportItem } from "@/data/import-issue";
+import type { ImportIssue, ImportItem } from "@/data/import-issue";
 
 /** A position as the file has it. `lat` and `lon` are NaN when unreadable, and are not range-checked yet. */
 export type SourcePoint = Pick<TrackPoint, "lat" | "lon" | "altitudeM" | "accuracyM"> & {
@@ -7,16 +7,25 @@ export type SourcePoint = Pick<TrackPoint, "lat" | "lon" | "altitudeM" | "accura
   recordedAt: number | null;
 };
 
+export interface SourceTrack {
+  type: "track";
+  segments: SourcePoint[][];
+  /** The time of the first point as the file writes it, which may state the UTC offset. */
+  firstTimeText?: string;
+  /** The names of values on its points that a trail has no field for. */
+  unreadValueNames?: string[];
+}
+
 export type SourceGeometry =
   | { type: "point"; point: SourcePoint }
   | { type: "line"; points: SourcePoint[] }
   /** The first ring is the outline; the others are holes. */
   | { type: "polygon"; rings: SourcePoint[][] }
-  | { type: "track"; segments: SourcePoint[][] }
+  | SourceTrack
   /** Content that cannot become a record. `detail` is the offending text or type name. */
   | {
       type: "unreadable";
-      reason: "invalidPosition" | "unsupportedType" | "overlay" | "extraCells" | "summaryRow";
+      reason: "invalidPosition" | "unsupportedType" | "overlay" | "extraCells" | "summaryRow" | "otherDatum";
       detail: string;
     };
 
@@ -27,7 +36,7 @@ export interface SourceFeature {
   /** The spreadsheet row, in CSV only. */
   rowNumber?: number;
   geometries: SourceGeometry[];
-  properties: SourceProperty[];
+  readonly properties: SourceProperty[];
   /** Paths or URLs of linked files. */
   links: string[];
 }
@@ -38,6 +47,8 @@ export interface SourceDocument {
   /** GPX and KML define a time without a zone as UTC. In the other formats it is local time. */
   isUtcByDefault: boolean;
   features: SourceFeature[];
+  /** Those that concern the whole document. */
+  issues?: ImportIssue[];
 }
 
 export function createSourcePoint(lon: number, lat: number, altitudeM: number | null = null): SourcePoint {

@@ -48,6 +48,7 @@ async function readRings(polygon: XmlElement, checkpoint: ProgressCheckpoint): P
 export async function readKmlGeometries(parent: XmlElement, checkpoint: ProgressCheckpoint): Promise<SourceGeometry[]> {
   const geometries: SourceGeometry[] = [];
   const segments: SourcePoint[][] = [];
+  let firstTimeText = "";
 
   async function readChildren({ children }: XmlElement): Promise<void> {
     for (const element of children) {
@@ -62,6 +63,7 @@ export async function readKmlGeometries(parent: XmlElement, checkpoint: Progress
         geometries.push({ type: "polygon", rings: await readRings(element, checkpoint) });
       } else if (name === "Track") {
         segments.push(await readTrackPoints(element, checkpoint));
+        firstTimeText ||= getChildText(element, "when");
       } else if (name === "Model") {
         geometries.push({ type: "unreadable", reason: "unsupportedType", detail: name });
       } else if (name === "MultiGeometry" || name === "MultiTrack" || name === "GeometryCollection") {
@@ -74,6 +76,6 @@ export async function readKmlGeometries(parent: XmlElement, checkpoint: Progress
   }
 
   await readChildren(parent);
-  if (segments.length > 0) geometries.push({ type: "track", segments });
+  if (segments.length > 0) geometries.push({ type: "track", segments, firstTimeText });
   return geometries;
 }

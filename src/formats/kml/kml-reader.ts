@@ -1,5 +1,7 @@
+import { getPropertyRole } from "../import/field-names";
+import { assertItemCount } from "../import/limits";
 import { scaleCheckpoint, type ProgressCheckpoint } from "../import/progress-checkpoint";
-import type { SourceDocument, SourceFeature, SourceProperty } from "../import/source-feature";
+import type { SourceDocument, SourceFeature } from "../import/source-feature";
 import { readDescription } from "../xml/html-reader";
 import { findChild, getAttribute, getChildText, listLeaves, type XmlElement } from "../xml/xml-element";
 import { readXml } from "../xml/xml-reader";
@@ -8,19 +10,34 @@ import { readKmlGeometries } from "./kml-geometry-reader";
 const OVERLAY_ELEMENTS = new Set(["GroundOverlay", "ScreenOverlay", "PhotoOverlay", "NetworkLink", "Tour"]);
 const PROPERTY_ELEMENTS = new Set(["name", "address", "phoneNumber", "Snippet", "TimeStamp", "TimeSpan"]);
 
-function readExtendedData(element: XmlElement): SourceProperty[] {
-  if (element.name === "Data") return [[getAttribute(element, "name"), getChildText(element, "value")]];
-  if (element.name === "SimpleData") return [[getAttribute(element, "name"), element.text]];
-  return element.children.length === 0 ? [[element.name, element.text]] : element.children.flatMap(readExtendedData);
+type Content = Pick<SourceFeature, "properties" | "links">;
+
+function addExtendedData(content: Content, element: XmlElement): void {
+  if (element.name === "Data") {
+    const name = getAttribute(element, "name");
+    // A name that fills no field is often a code, which the display name spells out.
+    const label = getPropertyRole(name).field ? name : getChildText(element, "displayName") || name;
+    content.properties.push([label, getChildText(element, "value")]);
+  } else if (element.name === "SimpleData") {
+    // Avenza Maps links its photos with HTML here.
+    const { text, links } = readDescription(element.text);
+    content.properties.push([getAttribute(element, "name"), text]);
+    content.links.push(...links);
+  } else if (element.children.length === 0) {
+    content.properties.push([element.name, element.text]);
+  } else {
+    for (const child of element.children) addExtendedData(content, child);
+  }
 }
 
-function readProperties({ children }: XmlElement): SourceProperty[] {
-  return children.flatMap((child) => {
-    if (child.name === "ExtendedData") return readExtendedData(child);
-    return PROPERTY_ELEMENTS.has(child.name)
-      ? listLeaves(child).map(({ name, text }): SourceProperty => [name, text])
-      : [];
-  });
+function readContent({ children }: XmlElement): Content {
+  const content: Content = { properties: [], links: [] };
+  for (const child of children) {
+    if (child.name === "ExtendedData") addExtendedData(content, child);
+    if (!PROPERTY_ELEMENTS.has(child.name)) continue;
+    for (const { name, text } of listLeaves(child)) content.properties.push([name, text]);
+  }
+  return content;
 }
 
 async function readFeature(
@@ -28,14 +45,14 @@ async function readFeature(
   parent: XmlElement,
   checkpoint: ProgressCheckpoint,
 ): Promise<SourceFeature> {
-  const properties = readProperties(element);
+  const { properties, links: dataLinks } = readContent(element);
   if (OVERLAY_ELEMENTS.has(element.name)) {
     return { geometries: [{ type: "unreadable", reason: "overlay", detail: "" }], properties, links: [] };
   }
   const { text, links } = readDescription(getChildText(element, "description"));
   properties.push(["description", text]);
   if (parent.name === "Folder") properties.push(["folder", getChildText(parent, "name")]);
-  return { geometries: await readKmlGeometries(element, checkpoint), properties, links };
+  return { geometries: await readKmlGeometries(element, checkpoint), properties, links: [...links, ...dataLinks] };
 }
 
 export async function readKml(text: string, checkpoint: ProgressCheckpoint): Promise<SourceDocument> {
@@ -43,6 +60,7 @@ export async function readKml(text: string, checkpoint: ProgressCheckpoint): Pro
   const document = await readXml(text, scaleCheckpoint(checkpoint, 0, 0.6), (element, parent) => {
     const isItem = element.name === "Placemark" || OVERLAY_ELEMENTS.has(element.name);
     if (isItem) items.push({ element, parent });
+    assertItemCount(items.length);
     return isItem;
   });
 

@@ -16,8 +16,49 @@ const MAX_DECODED_LENGTH = 500_000;
 
 // XML's five, and the HTML ones that descriptions use most.
 const NAMED_ENTITIES = new Map(
-  Object.entries({ amp: "&", lt: "<", gt: ">", quot: '"', apos: "'", nbsp: " ", deg: "°", ndash: "–", mdash: "—" }),
+  Object.entries({
+    amp: "&",
+    lt: "<",
+    gt: ">",
+    quot: '"',
+    apos: "'",
+    nbsp: " ",
+    deg: "°",
+    ndash: "–",
+    mdash: "—",
+    lsquo: "‘",
+    rsquo: "’",
+    ldquo: "“",
+    rdquo: "”",
+    hellip: "…",
+    plusmn: "±",
+    micro: "µ",
+    euro: "€",
+    szlig: "ß",
+    aelig: "æ",
+    AElig: "Æ",
+    oslash: "ø",
+    Oslash: "Ø",
+  }),
 );
+/** HTML names an accented letter by the letter and its mark, as in `&eacute;`. */
+const COMBINING_MARKS = new Map(
+  Object.entries({
+    grave: "\u0300",
+    acute: "\u0301",
+    circ: "\u0302",
+    tilde: "\u0303",
+    uml: "\u0308",
+    ring: "\u030a",
+    caron: "\u030c",
+    cedil: "\u0327",
+  }),
+);
+
+function decodeNamedEntity(name: string): string | undefined {
+  const mark = COMBINING_MARKS.get(name.slice(1));
+  return mark ? `${name.charAt(0)}${mark}`.normalize("NFC") : NAMED_ENTITIES.get(name);
+}
 
 /** Leaves an unknown entity and a bare ampersand as they are. */
 export function decodeEntities(text: string): string {
@@ -25,7 +66,7 @@ export function decodeEntities(text: string): string {
   if (text.length > MAX_DECODED_LENGTH)
     return decodeEntities(text.slice(0, MAX_DECODED_LENGTH)) + text.slice(MAX_DECODED_LENGTH);
   return text.replace(ENTITY_PATTERN, (entity, hexadecimal?: string, decimal?: string, name?: string) => {
-    if (name) return NAMED_ENTITIES.get(name) ?? entity;
+    if (name) return decodeNamedEntity(name) ?? entity;
     const codePoint = hexadecimal ? parseInt(hexadecimal, 16) : Number(decimal);
     return codePoint > 0 && codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : entity;
   });

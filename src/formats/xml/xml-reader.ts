@@ -11,6 +11,8 @@ export type ElementConsumer = (element: XmlElement, parent: XmlElement) => boole
 const START_TAG_PATTERN =
   /<([^\s/<>"'=\d][^\s/<>]*)([\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*)?>(?:([^<]*)<\/\1>)?/y;
 
+const CDATA_MARKER_PATTERN = /<!\[CDATA\[|\]\]>/g;
+
 /** Free text, in which tools leave HTML and stray angle brackets unescaped. */
 const FREE_TEXT_ELEMENTS = new Set(["name", "desc", "cmt", "description", "value"]);
 
@@ -99,7 +101,7 @@ class XmlParser {
     const markup = this.source.slice(this.index, end);
     // The end tag that was found belongs to a later element.
     if (markup.includes(`<${qualifiedName}>`)) throw this.createSyntaxRefusal();
-    this.current.text = decodeEntities(markup);
+    this.current.text = decodeEntities(markup.replace(CDATA_MARKER_PATTERN, ""));
     this.index = end;
   }
 

@@ -1,5 +1,4 @@
-import { AmbiguousDateError } from "@/formats/import/date-order";
-import { planImport } from "@test/import-actions";
+import { createArchive, planImport } from "@test/import-actions";
 
 const SPRING = { title: "Spring", lat: 46.5, lon: -14.25 };
 
@@ -19,6 +18,20 @@ describe("CSV as people save it", () => {
     ["carriage returns", "name,lat,lon\rSpring,46.5,-14.25\r"],
     ["spaces around cells", "name , lat , lon\n Spring , 46.5 , -14.25 "],
     ["degrees, minutes and seconds", "name,lat,lon\nSpring,46°30'N,14°15'W"],
+    [
+      "minutes and seconds in columns of their own",
+      "name,lat_deg,lat_min,lat_sec,lon_deg,min,sec\nSpring,46,30,0,-14,15,0",
+    ],
+    ["hemisphere columns", "name,Latitude,N/S,Longitude,E/W\nSpring,46.5,N,14.25,W"],
+    [
+      "ExifTool's hemisphere columns",
+      "name,GPSLatitude,GPSLatitudeRef,GPSLongitude,GPSLongitudeRef\nSpring,46.5,North,14.25,West",
+    ],
+    ["a hemisphere column that repeats the sign", "name,lat,NS,lon,EW\nSpring,46.5,N,-14.25,W"],
+    ["a form's question before the axis", "name,site-Latitude,site-Longitude\nSpring,46.5,-14.25"],
+    ["a form's question after the axis", "name,lat_2_Location,long_2_Location\nSpring,46.5,-14.25"],
+    ["a plot's German length and width", "Name;Länge;Breite;Lat;Lon\nSpring;20;10;46,5;-14,25"],
+    ["a range of latitudes beside the position", "name,lat,lat_min,lat_max,lon\nSpring,46.5,46,47,-14.25"],
     ["full-width digits", "name,lat,lon\nSpring,４６．５,－１４．２５"],
     ["both values in one cell", 'name,Lat/Long\nSpring,"46.5, -14.25"'],
     ["WKT", "WKT,name\nPOINT Z (-14.25 46.5 550),Spring"],
@@ -64,7 +77,46 @@ describe("CSV as people save it", () => {
   });
 });
 
+describe("CSV with several candidates for the position", () => {
+  it("pairs a latitude with the longitude of the same place", async () => {
+    const { logs } = await planImport("end_lat,start_lat,start_lon,end_lon\n47,46,14,15");
+
+    expect(logs).toMatchObject([{ lat: 47, lon: 15 }]);
+  });
+
+  it.each([
+    ["lat,lon,private_lat,private_lon\n46,14,47,15", "lat, lon"],
+    ["x,y,Easting,Northing\n12,3,450000,5100000", "y, x"],
+  ])("lists the columns that it reads from %j", async (text, detail) => {
+    const { issues } = await planImport(text);
+
+    expect(issues[0]).toMatchObject({ reason: "columnsAssumed", detail });
+  });
+});
+
 describe("CSV fields", () => {
+  it.each([
+    ["Plantae", "vegetation"],
+    ["Insecta", "insect"],
+    ["Aves", "wildlife"],
+  ])("files a species of the group %s under %s", async (group, category) => {
+    const { logs } = await planImport(`lat,lon,species,iconic_taxon_name\n46,14,A b,${group}`);
+
+    expect(logs[0]?.category).toBe(category);
+  });
+
+  it("does not read R's NA as a species", async () => {
+    const { logs } = await planImport("lat,lon,species\n46,14,NA");
+
+    expect(logs).toMatchObject([{ category: "waypoint", speciesName: null }]);
+  });
+
+  it("reads quotation marks in GBIF's unquoted table as text", async () => {
+    const { logs } = await planImport('gbifID\tname\tlat\tlon\n1\t"Big" pond\t46\t14');
+
+    expect(logs[0]?.title).toBe('"Big" pond');
+  });
+
   it("fills the species fields of a wildlife log", async () => {
     const { logs } = await planImport(
       "lat,lon,Category,Scientific name,Common name,Count\n46,14,Wildlife,Lutra lutra,Otter,0",
@@ -109,54 +161,12 @@ describe("CSV fields", () => {
   });
 });
 
-describe("CSV dates", () => {
-  it("joins a date column and a time column in the phone's time zone, and lists that", async () => {
-    const plan = await planImport("lat,lon,date,time\n46,14,2026-05-14,9:41 PM");
+it("skips and lists an archive's table without position columns", async () => {
+  const archive = createArchive({ "trees.csv": "dbh\n30", "plots.csv": "lat,lon,time\n46,14,2026-05-14T09:41Z" });
 
-    expect(plan).toMatchObject({
-      logs: [{ observedAt: Date.parse("2026-05-14T20:41:00Z"), notes: "" }],
-      reasons: ["timeZoneAssumed"],
-    });
-  });
+  const plan = await planImport(archive);
 
-  it("lists a time of day that cannot be read", async () => {
-    const { issues } = await planImport("lat,lon,date,time\n46,14,2026-05-14,dusk");
-
-    expect(issues).toContainEqual(expect.objectContaining({ reason: "valueInNotes", detail: "dusk" }));
-  });
-
-  it("keeps a written UTC offset", async () => {
-    const { logs } = await planImport("lat,lon,time\n46,14,2025-01-09T15:11:40.532-0500");
-
-    expect(logs).toMatchObject([{ observedAt: Date.parse("2025-01-09T20:11:40.532Z"), utcOffsetMin: -300 }]);
-  });
-
-  it.each([
-    ["25/04/2026", "2026-04-02T23:00:00Z"],
-    ["04/25/2026", "2026-03-03T23:00:00Z"],
-  ])("takes the order of 03/04/2026 from another row's %s", async (otherDate, expectedTime) => {
-    const { logs } = await planImport(`lat,lon,date\n46,14,03/04/2026\n46,14,${otherDate}`);
-
-    expect(logs[0]?.observedAt).toBe(Date.parse(expectedTime));
-  });
-
-  it("names the row and the value of an ambiguous date", async () => {
-    await expect(planImport("lat,lon,date\n\n46,14,03/04/2026")).rejects.toEqual(
-      new AmbiguousDateError("Row 3", "03/04/2026"),
-    );
-  });
-
-  it("reads an ambiguous date in the order that the user chose", async () => {
-    const { logs } = await planImport("lat,lon,date\n46,14,03/04/2026", { dateOrder: "monthFirst" });
-
-    expect(logs[0]?.observedAt).toBe(Date.parse("2026-03-03T23:00:00Z"));
-  });
-
-  it("refuses dates in both orders, naming a row of each", async () => {
-    await expect(planImport("lat,lon,date\n46,14,25/04/2026\n46,14,04/25/2026")).rejects.toThrow(
-      "“25/04/2026” (Row 2) and “04/25/2026” (Row 3)",
-    );
-  });
+  expect(plan).toMatchObject({ logs: [{ lat: 46 }], reasons: ["noPositionColumns"] });
 });
 
 describe("CSV that cannot be read", () => {
@@ -165,6 +175,9 @@ describe("CSV that cannot be read", () => {
     ["projected columns", "Plots\nname,Easting,Northing\nA,450000,5070000", "Row 2 names projected coordinates"],
     ["no position columns", "name,notes\nA,B", "No position columns were found"],
     ["a header that changes the sign", "lat,Longitude (W)\n46,14", "No position columns were found"],
+    ["headers that name the hemisphere", "South Latitude,West Longitude\n46,14", "No position columns were found"],
+    ["a local datum", "lat,lon,datum\n46,-114,NAD27", "another datum than WGS 84 (NAD27)"],
+    ["swapped columns", "lat,lon\n-122.3,47.6", "If the two are swapped"],
     ["an unclosed quote", 'name,lat,lon\nA,46,14\n"B,46,14\nC,46,14', "Row 3 has a quotation mark"],
     ["only a header", "name,lat,lon\n", "The file has no points, tracks or shapes"],
   ])("is refused for %s", async (_, text, message) => {

@@ -51,6 +51,22 @@ it.each([{ coordTimes: [TIME, TIME] }, { coordinateProperties: { times: [TIME, T
   },
 );
 
+it("imports a line with Unix times in its positions as a trail", async () => {
+  const { trails } = await planFeature({ type: "LineString", coordinates: [[14, 46, 550, 1778751660]] });
+
+  expect(trails).toMatchObject([{ segments: [{ points: [{ altitudeM: 550, recordedAt: Date.parse(TIME) }] }] }]);
+});
+
+it("reads a value beside a feature's properties", async () => {
+  const { logs } = await planImport(JSON.stringify({ type: "Feature", name: "Spring", geometry: POINT }));
+
+  expect(logs[0]?.title).toBe("Spring");
+});
+
+it("refuses a projected coordinate system on a geometry", async () => {
+  await expect(planFeature({ ...POINT, crs: { properties: { name: "EPSG:27700" } } })).rejects.toThrow("EPSG:27700");
+});
+
 it("imports each polygon of a MultiPolygon", async () => {
   const { zones } = await planFeature({ type: "MultiPolygon", coordinates: [[RING], [RING]] });
 

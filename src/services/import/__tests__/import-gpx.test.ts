@@ -36,6 +36,24 @@ describe("a GPX waypoint", () => {
     expect(logs[0]?.notes).toBe("Clear\n\nsym: Flag\ndepth: 3");
   });
 
+  it("keeps an extension that is written as attributes", async () => {
+    const { logs } = await planWaypoint('<extensions><field name="depth" value="3"/></extensions>');
+
+    expect(logs[0]?.notes).toBe("depth: 3");
+  });
+
+  it("keeps CDATA that follows unescaped HTML", async () => {
+    const { logs } = await planWaypoint("<desc><b>Clear</b><![CDATA[ and cold]]></desc>");
+
+    expect(logs[0]?.notes).toBe("Clear and cold");
+  });
+
+  it("decodes HTML's accented letters", async () => {
+    const { logs } = await planWaypoint("<desc>&Eacute;tang M&uuml;ller</desc>");
+
+    expect(logs[0]?.notes).toBe("Étang Müller");
+  });
+
   it("keeps a comment that repeats the description once", async () => {
     const { logs } = await planWaypoint("<cmt>Clear</cmt><desc>Clear</desc>");
 
@@ -136,6 +154,20 @@ describe("a GPX track", () => {
     ]);
   });
 
+  it("keeps the UTC offset that its points are written with", async () => {
+    const { trails } = await planTrack('<trkpt lat="46" lon="14"><time>2026-05-14T07:30:00+11:00</time></trkpt>');
+
+    expect(trails[0]?.utcOffsetMin).toBe(660);
+  });
+
+  it("lists the values of its points that it does not keep", async () => {
+    const { issues } = await planTrack(
+      `<trkpt lat="46" lon="14">${TIME}<desc>Bear</desc><extensions><x:a><x:hr>90</x:hr></x:a></extensions></trkpt>`,
+    );
+
+    expect(issues).toMatchObject([{ reason: "pointValuesDropped", detail: "desc, hr" }]);
+  });
+
   it("reads an empty elevation as unknown", async () => {
     const { trails } = await planTrack('<trkpt lat="46" lon="14"><ele></ele></trkpt>');
 
@@ -182,12 +214,12 @@ it("imports a GPX route as a corridor", async () => {
   ]);
 });
 
-it("keeps the names of a route's points in the notes", async () => {
+it("keeps the names and descriptions of a route's points in the notes", async () => {
   const { zones } = await planImport(
-    '<gpx><rte><rtept lat="46" lon="14"><name>Ford</name></rtept><rtept lat="47" lon="14"><name>Hut</name></rtept></rte></gpx>',
+    '<gpx><rte><rtept lat="46" lon="14"><name>Ford</name><desc>deep</desc></rtept><rtept lat="47" lon="14"><name>Hut</name></rtept></rte></gpx>',
   );
 
-  expect(zones[0]?.notes).toBe("via: Ford; Hut");
+  expect(zones[0]?.notes).toBe("via: Ford (deep); Hut");
 });
 
 it("names a new expedition after the document and dates it by its records", async () => {

@@ -113,6 +113,14 @@ describe("a KML placemark", () => {
     expect(logs[0]?.notes).toBe("Wet & deep\npH: 7");
   });
 
+  it("labels extended data with its display name", async () => {
+    const data = '<Data name="f1"><displayName>Soil pH</displayName><value>7</value></Data>';
+
+    const { logs } = await planImport(createKml(`<ExtendedData>${data}</ExtendedData>${POINT}`));
+
+    expect(logs[0]?.notes).toBe("Soil pH: 7");
+  });
+
   it("keeps extended data in the notes", async () => {
     const data =
       '<ExtendedData><Data name="pH"><value>7</value></Data><SchemaData><SimpleData name="Soil">peat</SimpleData></SchemaData></ExtendedData>';
@@ -157,7 +165,7 @@ describe("a KMZ", () => {
       createArchive({ "doc.kml": createLinkingKml("a.jpg"), "1/a.jpg": "A", "2/a.jpg": "B" }),
     );
 
-    expect(reasons).toEqual(["mediaMissing"]);
+    expect(reasons).toEqual(["mediaMissing", "mediaUnlinked", "mediaUnlinked"]);
   });
 
   it("lists the photos after the twentieth", async () => {
@@ -185,6 +193,23 @@ describe("a KMZ", () => {
     );
 
     expect(logs).toMatchObject([{ notes: "link: https://example.org/a.jpg", media: [] }]);
+  });
+
+  it.each([
+    ["HTML, as Avenza Maps writes it", '<SimpleData name="pdfmaps_photos"><![CDATA[<img src="a.jpg"/>]]></SimpleData>'],
+    ["a value of any name", '<Data name="bark_close_up"><value>a.jpg</value></Data>'],
+  ])("attaches a photo that extended data links with %s", async (_, data) => {
+    const kml = createKml(`<ExtendedData>${data}</ExtendedData>${POINT}`);
+
+    const { preview } = await planImport(createArchive({ "doc.kml": kml, "a.jpg": "PHOTO" }));
+
+    expect(preview).toMatchObject({ counts: { media: 1 }, issues: [] });
+  });
+
+  it("lists a photo that no placemark links to", async () => {
+    const { issues } = await planImport(createArchive({ "doc.kml": createKml(POINT), "a.jpg": "PHOTO" }));
+
+    expect(issues).toMatchObject([{ reason: "mediaUnlinked", item: { name: "a.jpg" } }]);
   });
 
   it("lists a document in another format", async () => {
