@@ -26,6 +26,19 @@ function chooseGpxFile(page: Page, file: Parameters<Page["setInputFiles"]>[1]) {
   return page.getByLabel("Replay GPX").setInputFiles(file);
 }
 
+for (const viewport of [
+  { width: 1280, height: 800 },
+  { width: 800, height: 1100 },
+]) {
+  test(`the whole panel is visible in a window of ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+
+    await openWorkbench(page, "dataset=empty");
+
+    await expect(getChoice(page, "Database", "Newer")).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test("an option chosen in the panel survives a reload", async ({ page }) => {
   await openWorkbench(page, "dataset=empty");
   await getChoice(page, "Network", "Offline").click();

@@ -40,14 +40,6 @@ export function DeveloperPanel({ control, status, onRelaunch }: Props) {
         <MovementActions control={control} replayProgress={status.replayProgress} />
       </section>
       <section>
-        <h2>Permissions</h2>
-        {(["location", "backgroundLocation", "camera", "gallery", "microphone"] as const).map(renderOption)}
-      </section>
-      <section>
-        <h2>Faults</h2>
-        {(["network", "species", "storage", "database"] as const).map(renderOption)}
-      </section>
-      <section>
         <h2>Data</h2>
         <ChoiceGroup
           label="Erase and load"
@@ -60,6 +52,14 @@ export function DeveloperPanel({ control, status, onRelaunch }: Props) {
             Kill and relaunch the app
           </button>
         </div>
+      </section>
+      <section>
+        <h2>Permissions</h2>
+        {(["location", "backgroundLocation", "camera", "gallery", "microphone"] as const).map(renderOption)}
+      </section>
+      <section>
+        <h2>Faults</h2>
+        {(["network", "species", "storage", "database"] as const).map(renderOption)}
       </section>
     </>
   );

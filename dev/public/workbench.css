@@ -10,10 +10,11 @@
 
   display: flex;
   flex: 1;
-  gap: 40px;
+  gap: clamp(16px, 3vw, 40px);
   align-items: center;
   justify-content: center;
-  padding: 0 24px;
+  min-width: 0;
+  padding: 0 16px;
   background: var(--ground);
   color: var(--text);
   font:
@@ -103,6 +104,7 @@
 
   h2 {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
     margin-bottom: 2px;
     font-size: 14px;
@@ -120,8 +122,8 @@
 
   section {
     display: grid;
-    gap: 5px;
-    padding: 12px 16px;
+    gap: 4px;
+    padding: 10px 16px;
     border-radius: 8px;
     background: var(--surface);
   }
@@ -143,7 +145,7 @@
   button,
   .actions label {
     flex: 1;
-    padding: 5px 6px;
+    padding: 3px 6px;
     border: 0;
     border-radius: 6px;
     background: none;
@@ -165,6 +167,7 @@
 
   .actions {
     display: flex;
+    flex-wrap: wrap;
     gap: 6px;
     margin: 4px 0 0;
     padding: 0;
