@@ -55,7 +55,8 @@ export function createEntry(source: Position | null, format: CoordinateFormat): 
 
 /** A whole position that is pasted into the latitude or the longitude fills both. */
 export function editEntry(entry: PositionEntry, field: EntryField, text: string): PositionEntry {
-  const isKeystroke = text.slice(0, -1) === entry.texts[field];
+  const previousText = entry.texts[field];
+  const isKeystroke = text.slice(0, -1) === previousText || text === previousText.slice(0, -1);
   if (field !== "reference" && !isKeystroke && !isSingleAngle(text)) {
     const { value: pastedPosition } = tryParse(text, parsePosition);
     if (pastedPosition) return createEntry(pastedPosition, entry.format);

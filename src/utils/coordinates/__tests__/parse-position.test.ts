@@ -58,6 +58,13 @@ it.each([
   expect(() => parsePosition(text)).toThrow(expectedMessage);
 });
 
+it.each([
+  { region: "band S, north of the equator", position: { lat: 37.5, lon: 15 } },
+  { region: "the southern latitudes with the same northing", position: { lat: -52.8, lon: 15 } },
+])("reads back the UTM reference that it writes for $region", ({ position }) => {
+  expect(getDistanceM(parsePosition(formatPosition(position, "utm")), position)).toBeLessThan(1);
+});
+
 it.each(["decimal", "dms", "utm", "mgrs"] as const)("reads any position back from %s to within 1 m", (format) => {
   const createAngleArbitrary = (limit: number) =>
     fc.oneof(

@@ -24,6 +24,12 @@ it("leaves the fields alone while a pair is typed key by key", () => {
   expect(entry.texts).toMatchObject({ lat: "10.5, 2", lon: "" });
 });
 
+it("leaves the longitude alone when a backspace makes the latitude read as a pair", () => {
+  const entry = editEntry(editEntry(createEntry(POSITION, "dms"), "lat", "45 46 19 8x"), "lat", "45 46 19 8");
+
+  expect(entry.texts).toMatchObject({ lat: "45 46 19 8", lon: "14°21'27.56\"E" });
+});
+
 it("reads degrees and minutes in one field as one angle, not as a pair", () => {
   const entry = editEntry(createEntry(POSITION, "dms"), "lat", "12 30");
 
