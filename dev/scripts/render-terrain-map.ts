@@ -21,8 +21,8 @@ const LEVELS = [
   { zoom: 13, radiusM: MAP_RADIUS_M },
   { zoom: 14, radiusM: MAP_RADIUS_M },
   { zoom: 15, radiusM: 1600 },
-  { zoom: 16, radiusM: 800 },
-  { zoom: 17, radiusM: 300 },
+  { zoom: 16, radiusM: 1400 },
+  { zoom: 17, radiusM: 500 },
 ];
 
 function listLevelAddresses({ zoom, radiusM }: (typeof LEVELS)[number]): TileAddress[] {
