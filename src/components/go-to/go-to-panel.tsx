@@ -25,7 +25,7 @@ function DestinationPanel({ destination }: { destination: Destination }) {
   const { units } = useSettings();
   const access = useLocationAccess();
   const fix = useRecentFix();
-  const hasArrived = useArrival(destination, fix);
+  const hasArrived = useArrival(destination);
   const { name } = destination;
 
   if (access && !canLocate(access)) {

@@ -1,25 +1,32 @@
-import { useEffect, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
-import type { LocationFix } from "@/data/services/location-provider";
-import { i18n } from "@/i18n";
 import type { Destination } from "@/services/go-to/destination";
-import { detectArrival } from "@/services/go-to/guidance";
+import { watchArrival } from "@/services/go-to/watch-arrival";
 
 import { playHaptic } from "../haptics";
+import { useRuntime } from "../use-runtime";
+import { useSnackbar } from "../use-snackbar";
 
-/** Whether the user is at `destination`. Each arrival is signalled once, by touch and to screen readers. */
-export function useArrival(destination: Destination, fix: LocationFix | null): boolean {
-  const [reachedDestination, setReachedDestination] = useState<Destination | null>(null);
-  const hadArrived = reachedDestination === destination;
-  const hasArrived = fix ? detectArrival(destination, fix, hadArrived) : hadArrived;
-  if (hasArrived !== hadArrived) setReachedDestination(hasArrived ? destination : null);
+/** Whether the user is at `destination`. Each arrival is signalled once, also while another screen is focused. */
+export function useArrival(destination: Destination): boolean {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const isFocused = useIsFocused();
+  const showSnackbar = useSnackbar();
+  const [hasArrived, setHasArrived] = useState(false);
 
-  useEffect(() => {
-    if (!hasArrived) return;
+  const handleChange = useEffectEvent((isAtDestination: boolean) => {
+    setHasArrived(isAtDestination);
+    if (!isAtDestination) return;
     playHaptic("success");
-    AccessibilityInfo.announceForAccessibility(i18n.t("goTo.arrived"));
-  }, [hasArrived]);
+    const text = t("goTo.arrivedAt", { name: destination.name });
+    if (isFocused) AccessibilityInfo.announceForAccessibility(text);
+    else showSnackbar({ text });
+  });
+  useEffect(() => watchArrival(runtime, destination, (value) => handleChange(value)), [runtime, destination]);
 
   return hasArrived;
 }

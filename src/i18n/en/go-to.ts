@@ -3,6 +3,7 @@ export const goTo = {
   startWithDirection: "Go to · {{distance}} {{direction}}",
   stop: "Stop guidance",
   arrived: "You have arrived",
+  arrivedAt: "You have arrived at {{name}}",
   insideZone: "You are in the zone",
   remainingDistance: "{{distance}} {{direction}} of you",
   bearing: "{{degrees}}° {{direction}}",

@@ -2,7 +2,7 @@ import type { ZoneShape } from "@/data/entities/zone";
 import type { Position } from "@/data/geo";
 import { getLog } from "@/database/repositories/log-repository";
 import { getZone } from "@/database/repositories/zone-repository";
-import { getMeanPosition } from "@/utils/geo/mean-position";
+import { toPosition } from "@/utils/geo/distance";
 
 import type { StorageContext } from "../storage-context";
 
@@ -15,10 +15,16 @@ export interface DestinationReference {
 export interface Destination {
   name: string;
   expeditionId: string;
-  /** The position of a log, or the middle of a zone. */
-  position: Position;
-  /** Null for a log. */
-  shape: ZoneShape | null;
+  /** The position of a log, or the shape of a zone. */
+  geometry: Position | ZoneShape;
+}
+
+export function isShape(geometry: Destination["geometry"]): geometry is ZoneShape {
+  return "coordinates" in geometry;
+}
+
+export function listPositions({ geometry }: Destination): Position[] {
+  return isShape(geometry) ? geometry.coordinates.map(toPosition) : [geometry];
 }
 
 /** Returns null when the record was deleted. */
@@ -29,10 +35,10 @@ export async function getDestination(
   if (recordType === "log") {
     const log = await getLog(database, recordId);
     if (!log) return null;
-    return { name: log.title, expeditionId: log.expeditionId, position: { lat: log.lat, lon: log.lon }, shape: null };
+    return { name: log.title, expeditionId: log.expeditionId, geometry: { lat: log.lat, lon: log.lon } };
   }
   const zone = await getZone(database, recordId);
   if (!zone) return null;
   const { name, expeditionId, geometryType, coordinates } = zone;
-  return { name, expeditionId, position: getMeanPosition(coordinates), shape: { geometryType, coordinates } };
+  return { name, expeditionId, geometry: { geometryType, coordinates } };
 }

@@ -5,7 +5,7 @@ import { getDistanceM } from "@/utils/geo/distance";
 import { findNearestPosition } from "@/utils/geo/nearest-position";
 
 import { hasUsableAccuracy } from "../recording/point-filter";
-import type { Destination } from "./destination";
+import { isShape, type Destination } from "./destination";
 
 /** For a log or a line. An area is reached only inside it. */
 const ARRIVAL_RADIUS_M = 10;
@@ -20,13 +20,13 @@ export interface Guidance {
   bearingDeg: number;
 }
 
-export function getGuidance(destination: Destination, origin: Position): Guidance {
-  const position = destination.shape ? findNearestPosition(destination.shape, origin) : destination.position;
+export function getGuidance({ geometry }: Destination, origin: Position): Guidance {
+  const position = isShape(geometry) ? findNearestPosition(geometry, origin) : geometry;
   return { position, distanceM: getDistanceM(origin, position), bearingDeg: getBearingDeg(origin, position) };
 }
 
-export function isArea(destination: Destination): boolean {
-  return destination.shape?.geometryType === "polygon";
+export function isArea({ geometry }: Destination): boolean {
+  return isShape(geometry) && geometry.geometryType === "polygon";
 }
 
 /** A fix of unusable accuracy neither starts nor ends an arrival. */

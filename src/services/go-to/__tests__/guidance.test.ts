@@ -7,11 +7,11 @@ import { buildFix, offsetPosition, ORIGIN } from "@test/builders";
 import type { Destination } from "../destination";
 import { detectArrival, getGuidance } from "../guidance";
 
-const LOG: Destination = { name: "Camera trap", expeditionId: "", position: ORIGIN, shape: null };
+const LOG: Destination = { name: "Camera trap", expeditionId: "", geometry: ORIGIN };
 
 function buildZoneDestination(geometryType: ZoneGeometryType, offsetsM: [northM: number, eastM: number][]) {
   const coordinates = offsetsM.map((offset) => toCoordinate(offsetPosition(...offset)));
-  return { ...LOG, shape: { geometryType, coordinates } };
+  return { ...LOG, geometry: { geometryType, coordinates } };
 }
 
 // An L, open to the north-east.
@@ -48,7 +48,7 @@ describe("getGuidance", () => {
   });
 
   it("leads to a zone across the antimeridian", () => {
-    const shape: Destination["shape"] = {
+    const geometry: Destination["geometry"] = {
       geometryType: "polygon",
       coordinates: [
         [179.999, -1],
@@ -58,7 +58,7 @@ describe("getGuidance", () => {
       ],
     };
 
-    expect(getGuidance({ ...LOG, shape }, { lat: 0, lon: -179.998 }).distanceM).toBeCloseTo(111, 0);
+    expect(getGuidance({ ...LOG, geometry }, { lat: 0, lon: -179.998 }).distanceM).toBeCloseTo(111, 0);
   });
 
   it("is never farther from a zone than from any of its vertices", () => {
