@@ -35,6 +35,12 @@ function formatClusterCount(count: number): string {
   return count < 1000 ? `${count}+` : `${count / 1000}k+`;
 }
 
+function getClusterFontSize(count: number): number {
+  const { length } = formatClusterCount(count);
+  if (length === 1) return 13;
+  return length === 3 ? 11 : 9;
+}
+
 const { border, cluster, position, selection } = MARKER_COLOURS;
 
 const MARKER_IMAGES: MarkerImage[] = [
@@ -47,7 +53,7 @@ const MARKER_IMAGES: MarkerImage[] = [
   ...CLUSTER_IMAGE_COUNTS.map((count) => ({
     name: `cluster-${count}`,
     diameter: MARKER_SIZES.cluster,
-    css: `background: ${cluster}; font: ${formatClusterCount(count).length > 3 ? 10.5 : 13}px/1 Inter`,
+    css: `background: ${cluster}; font: ${getClusterFontSize(count)}px/1 Inter`,
     text: formatClusterCount(count),
   })),
   { name: "position", diameter: MARKER_SIZES.position, css: `background: ${position}; border-width: 3px` },

@@ -1,9 +1,10 @@
+import { DEMO_CENTER } from "@dev/demo/demo-center";
 import { offsetPosition } from "@test/builders";
 import { buildMbtiles } from "@test/offline-map-builders";
 
 import { openCameraTrap, openOfflineMaps, pickMap, startGuidance, waitForTiles } from "../field-tool-actions";
 import { openLogForm } from "../log-actions";
-import { getCenter, getMap } from "../map-actions";
+import { getCenter, getMap, getMarker } from "../map-actions";
 import { startTrail } from "../recording-actions";
 import { expect, test } from "../support/fixtures";
 
@@ -54,7 +55,7 @@ test("go to a log", async ({ page, preview, takeScreenshot }) => {
   await takeScreenshot("go-to-recording");
 
   await preview.walk(174, 30);
-  await expect(page.getByText("You have arrived")).toBeVisible();
+  await expect(page.getByText("You have arrived", { exact: true })).toBeVisible();
   await takeScreenshot("go-to-arrived");
 });
 
@@ -71,6 +72,28 @@ test("go to a zone", async ({ page, preview, takeScreenshot }) => {
   await preview.walk(470, 143);
   await expect(page.getByText("You are in the zone")).toBeVisible();
   await takeScreenshot("go-to-inside-zone");
+});
+
+test("go to without a compass", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await openCameraTrap(page, preview);
+  await expect(page.getByRole("button", { name: /^Go to · / })).toBeAttached();
+  // The simulated compass reports only together with a fix.
+  await preview.setOptions({ signal: "none" });
+  await startGuidance(page, preview);
+  await expect(page.getByText("No compass · north is up")).toBeVisible();
+  await waitForTiles(page);
+  await takeScreenshot("go-to-no-compass");
+});
+
+test("arrival on another tab", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  const target = await openCameraTrap(page, preview);
+  await startGuidance(page, preview);
+  await preview.openTab("Expeditions");
+  await preview.moveTo(target);
+  await expect(page.getByText(/^You have arrived at Camera trap/)).toBeVisible();
+  await takeScreenshot("go-to-arrived-elsewhere");
 });
 
 test("go to without a position", async ({ page, preview, takeScreenshot }) => {
@@ -118,6 +141,10 @@ test("offline map import", async ({ page, preview, takeScreenshot }) => {
   await pickMap(preview, SECOND_MAP);
   await expect(page.getByText("Copying the map")).toBeVisible();
   await takeScreenshot("offline-maps-importing");
+
+  await preview.setOptions({ storage: "normal", database: "stalled" });
+  await expect(page.getByText("Checking the map")).toBeVisible();
+  await takeScreenshot("offline-maps-checking");
 });
 
 test("offline map on the Map", async ({ page, preview, takeScreenshot }) => {
@@ -131,4 +158,14 @@ test("offline map on the Map", async ({ page, preview, takeScreenshot }) => {
   await page.mouse.wheel(0, 600);
   await waitForTiles(page);
   await takeScreenshot("offline-map-bounds");
+});
+
+test("outside the offline map", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.moveTo(offsetPosition(0, 5000, DEMO_CENTER));
+  await preview.openTab("Map");
+  await getMarker(page, "Your position").waitFor({ state: "attached" });
+  await preview.pressButton("Follow my position");
+  await expect(page.getByText("Outside your offline map")).toBeVisible();
+  await takeScreenshot("offline-map-outside");
 });

@@ -1,4 +1,6 @@
+import { waitForTiles } from "../field-tool-actions";
 import { getCenter, getMarker, getMap, tapMarker, waitForStillMap } from "../map-actions";
+import { startTrail } from "../recording-actions";
 import { expect, test } from "../support/fixtures";
 
 test("an expedition, a preview card and the layers", async ({ page, preview, takeScreenshot }) => {
@@ -23,8 +25,7 @@ test("recording offline on the grid", async ({ page, preview, takeScreenshot }) 
   await preview.pressButton("Done");
   await takeScreenshot("map-grid");
 
-  await preview.pressButton("Record trail");
-  await expect.poll(async () => (await preview.getStatus()).isBackgroundRunning).toBe(true);
+  await startTrail(preview);
   await preview.walk(120, 40);
   await preview.walk(90, 350);
   await waitForStillMap(page);
@@ -33,6 +34,17 @@ test("recording offline on the grid", async ({ page, preview, takeScreenshot }) 
   await preview.setOptions({ signal: "weak" });
   await preview.stand(20);
   await takeScreenshot("map-stacked-banners");
+});
+
+test("recording on an offline map", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await preview.openTab("Map");
+  await startTrail(preview);
+  await preview.walk(70, 115);
+  await preview.walk(60, 60);
+  await preview.walk(80, 20);
+  await waitForTiles(page);
+  await takeScreenshot("map-recording");
 });
 
 test("zoomed in", async ({ page, preview, takeScreenshot }) => {
@@ -103,8 +115,7 @@ test("every panel at once", async ({ page, preview, takeScreenshot }) => {
   await tapMarker(page, getMarker(page, / log$/).first());
   await preview.pressButton(/^Open /);
   await preview.pressButton(/^Go to/);
-  await preview.pressButton("Record trail");
-  await expect.poll(async () => (await preview.getStatus()).isBackgroundRunning).toBe(true);
+  await startTrail(preview);
   await preview.walk(60);
   await preview.setOptions({ signal: "weak" });
   await preview.stand(20);

@@ -7,7 +7,7 @@ import type { Expedition } from "@/data/entities/expedition";
 import type { Position } from "@/data/geo";
 import type { ClusterMarker, MapInsets } from "@/data/services/map-renderer";
 import { useExpeditionMap } from "@/hooks/map/use-expedition-map";
-import { fitCamera } from "@/services/map/camera";
+import { fitCameraAroundControls } from "@/services/map/controls-layout";
 import { findHit, getClusterExpansionBounds, type RecordHit } from "@/services/map/hit-test";
 import type { MapContent } from "@/services/map/select-overlays";
 
@@ -36,7 +36,7 @@ export function ExpeditionMap({ expedition, content, insets, selectedId, onSelec
 
   function openCluster(cluster: ClusterMarker) {
     const bounds = getClusterExpansionBounds(cluster, map.camera.zoom);
-    const target = bounds && fitCamera(bounds, map, MAX_ZOOM);
+    const target = bounds && fitCameraAroundControls(bounds, map, MAX_ZOOM);
     if (target && target.zoom - map.camera.zoom >= MIN_EXPANSION_ZOOM_DELTA) map.moveTo(target);
     else setListedCluster(cluster);
   }
@@ -57,7 +57,7 @@ export function ExpeditionMap({ expedition, content, insets, selectedId, onSelec
     <>
       <InteractiveMap
         map={map}
-        title={map.isRecording ? undefined : expedition.name}
+        title={map.isRecording || map.isGuiding ? undefined : expedition.name}
         hint={map.bounds || map.isRecording ? undefined : t("map.emptyHint")}
         selectedId={selectedId}
         guideLine={map.guideLine}

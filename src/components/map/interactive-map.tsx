@@ -2,9 +2,10 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import type { InteractiveMapState } from "@/hooks/map/use-interactive-map";
 import { useSnackbar } from "@/hooks/use-snackbar";
+import { hasCompactControls } from "@/services/map/controls-layout";
 
 import { BaseMapChip } from "./base-map-chip";
 import { LayerSheet } from "./layer-sheet";
@@ -14,9 +15,6 @@ import { MapCanvas, type MapCanvasProps } from "./map-canvas";
 import { MapChip } from "./map-chip";
 import { SCALE_BAR_HEIGHT, ScaleBar } from "./scale-bar";
 import { StatusBarScrim } from "./status-bar-scrim";
-
-// With less height between the panels, the buttons form a row and the title gives way.
-const MIN_COLUMN_HEIGHT = 4 * (MIN_TOUCH_SIZE + SPACING.sm);
 
 type CanvasProps = Pick<
   MapCanvasProps,
@@ -41,7 +39,7 @@ export function InteractiveMap({ map, title, hint, extraButton, onManageOfflineM
   const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
   const { rendererRef, camera, size, insets, overlays, liveLine, position, mode, setMode } = map;
   const { onLayout, onCameraChange, recentre } = map;
-  const isCompact = size.height - insets.top - insets.bottom < MIN_COLUMN_HEIGHT;
+  const isCompact = hasCompactControls(map);
   const isFollowing = mode === "follow" && position !== null;
 
   return (
@@ -67,7 +65,7 @@ export function InteractiveMap({ map, title, hint, extraButton, onManageOfflineM
       <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
         <View style={styles.chips}>
           {title !== undefined && !isCompact && <MapChip isHeading icon="compass" label={title} />}
-          <BaseMapChip />
+          <BaseMapChip camera={camera} size={size} />
           {hint !== undefined && !isCompact && <MapChip icon="gesture-tap-hold" label={hint} />}
         </View>
         <View style={[styles.buttons, isCompact && styles.row]}>

@@ -22,7 +22,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }) {
       aria-label={t("map.scale", { length: label })}
       style={[
         styles.bar,
-        { width, borderColor: colors.onSurface, backgroundColor: applyOpacity(colors.surface, 0.75) },
+        { width, borderColor: colors.onSurface, backgroundColor: applyOpacity(colors.surface, 0.85) },
       ]}
     >
       <Text variant="labelMedium" isTabular numberOfLines={1} allowFontScaling={false} style={styles.label}>

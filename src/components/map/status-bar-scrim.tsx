@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { applyOpacity } from "@/utils/map-colours";
 
-const SCRIM_OPACITY = 0.7;
+const SCRIM_OPACITY = 0.85;
 
 /** Keeps the clock and the battery legible over any base map. */
 export function StatusBarScrim() {

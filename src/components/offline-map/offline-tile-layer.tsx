@@ -8,8 +8,8 @@ import { layOutTiles, type TileLayout, type TileViewport } from "@/utils/tiles/t
 
 import { TileImage } from "./tile-image";
 
-/** Takes the glare off a map at night. The overlays keep their light-theme colours over it, so it stays slight. */
-const DARK_THEME_SCRIM = "rgba(6, 16, 12, 0.24)";
+/** Takes the glare off a map at night. A stronger scrim would hide its contours and labels. */
+const DARK_THEME_SCRIM = "rgba(4, 36, 24, 0.16)";
 
 interface Props extends TileViewport {
   offlineMap: OfflineMap;

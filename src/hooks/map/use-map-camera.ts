@@ -2,22 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import type { Position } from "@/data/geo";
 import type { MapCamera, MapRendererHandle } from "@/data/services/map-renderer";
-import {
-  centerCamera,
-  fitCamera,
-  getScreenDistance,
-  WALKING_ZOOM,
-  WORLD_CAMERA,
-  type MapFrame,
-} from "@/services/map/camera";
+import { centerCamera, getScreenDistance, WALKING_ZOOM, WORLD_CAMERA, type MapFrame } from "@/services/map/camera";
+import { fitCameraAroundControls } from "@/services/map/controls-layout";
 import type { Bounds } from "@/utils/geo/web-mercator";
 
-// In points. The camera rests until the user has moved this far, so that most fixes redraw no overlay.
-const FOLLOW_SLACK = 40;
+// In points. The camera stays until the user has moved this far, so that most fixes redraw no overlay.
+const FOLLOW_THRESHOLD = 40;
 const MIN_FOLLOW_ZOOM = 16;
-
-// In points. The chips float below the top panels, and fitted content stays clear of their first row.
-const CHIP_ROW_HEIGHT = 32;
 
 /** `fit` keeps the bounds in view, `follow` keeps the user in view, and `free` leaves the camera to gestures. */
 export type CameraMode = "fit" | "follow" | "free";
@@ -32,32 +23,31 @@ interface Options extends MapFrame {
 
 export function useMapCamera({ initialMode, initialCamera, bounds, position, size, insets }: Options) {
   const frame = { size, insets };
-  const fitFrame = { size, insets: { ...insets, top: insets.top + CHIP_ROW_HEIGHT } };
   const rendererRef = useRef<MapRendererHandle>(null);
   const [mode, setMode] = useState(initialMode);
   const [requestedBounds, setRequestedBounds] = useState<Bounds | null>(null);
   const [camera, setCamera] = useState(() => {
     if (initialCamera) return initialCamera;
     if (position && (initialMode === "follow" || !bounds)) return centerCamera(position, WALKING_ZOOM, frame);
-    return bounds ? fitCamera(bounds, fitFrame) : WORLD_CAMERA;
+    return bounds ? fitCameraAroundControls(bounds, frame) : WORLD_CAMERA;
   });
 
-  function centerOnUser(slack: number) {
+  function centerOnUser(threshold: number) {
     if (!position) return;
     const target = centerCamera(position, camera.zoom < MIN_FOLLOW_ZOOM ? WALKING_ZOOM : camera.zoom, frame);
-    if (target.zoom !== camera.zoom || getScreenDistance(camera.center, target.center, camera.zoom) > slack) {
+    if (target.zoom !== camera.zoom || getScreenDistance(camera.center, target.center, camera.zoom) > threshold) {
       rendererRef.current?.animateCamera(target);
     }
   }
 
-  const followUser = useEffectEvent(() => centerOnUser(FOLLOW_SLACK));
+  const followUser = useEffectEvent(() => centerOnUser(FOLLOW_THRESHOLD));
   useEffect(() => {
     if (mode === "follow") followUser();
   }, [mode, position, size, insets.top, insets.bottom]);
 
   const fittedBounds = requestedBounds ?? bounds;
   const applyFit = useEffectEvent(
-    () => fittedBounds && rendererRef.current?.animateCamera(fitCamera(fittedBounds, fitFrame)),
+    () => fittedBounds && rendererRef.current?.animateCamera(fitCameraAroundControls(fittedBounds, frame)),
   );
   useEffect(() => {
     if (mode === "fit") applyFit();

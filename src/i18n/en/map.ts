@@ -15,6 +15,7 @@ export const map = {
   status: {
     offline: "Offline · no base map",
     offlineCached: "Offline · map may have gaps",
+    outsideOfflineMap: "Outside your offline map",
     noBaseMap: "No base map",
     timedOut: "Base map didn't load",
   },

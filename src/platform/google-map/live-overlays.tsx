@@ -20,7 +20,7 @@ export function LiveOverlays({ liveLine, guideLine, position, isDark }: Props) {
         <CasedLine
           coordinates={liveLine}
           colour={trail}
-          width={STROKE_WIDTHS.trail}
+          width={STROKE_WIDTHS.liveTrail}
           zIndex={Z_INDEXES.liveLine}
           isDark={isDark}
         />

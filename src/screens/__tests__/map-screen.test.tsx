@@ -1,35 +1,14 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Position } from "@/data/geo";
-import { getSettings } from "@/database/repositories/settings-repository";
 import { getScreenDistance } from "@/services/map/camera";
-import { buildLog, buildTrail, buildZone, offsetPosition, ORIGIN } from "@test/builders";
+import { toCoordinate } from "@/utils/geo/distance";
+import { buildLog, buildZone, offsetPosition, ORIGIN } from "@test/builders";
 import { TEST_START_TIME } from "@test/fakes/fake-clock";
-import { FAKE_MAP_TEST_ID, UnloadedFakeMap } from "@test/fakes/fake-map";
-import { chooseOption, emitFix } from "@test/log-actions";
-import { getMapOverlays, getMapProps, installFakeMap, longPressMap, panMap, pressMap } from "@test/map-actions";
-import { openTab, pressButton, renderApp } from "@test/render-app";
-import type { SeedData } from "@test/seed";
-import type { TestDevice } from "@test/test-device";
-
-const LOG_POSITION = offsetPosition(150, -100);
-const RECORDS: SeedData = {
-  logs: [buildLog({ title: "Spring", category: "water", ...LOG_POSITION })],
-  zones: [buildZone()],
-  trails: [buildTrail()],
-};
-const DISTANT_CAMERA = { center: offsetPosition(20_000), zoom: 17 };
-
-async function openMap(data: SeedData = RECORDS, prepare: (device: TestDevice) => void = installFakeMap) {
-  const seededDevice = await renderApp(data, prepare);
-  await openTab("Map");
-  await screen.findByRole("button", { name: "Map layers" });
-  return seededDevice;
-}
-
-function omitKey(device: TestDevice) {
-  device.MapRenderer = null;
-}
+import { emitFix } from "@test/log-actions";
+import { getMapOverlays, getMapProps, longPressMap, panMap, pressMap } from "@test/map-actions";
+import { DISTANT_CAMERA, LOG_POSITION, openMap, RECORDS } from "@test/open-map";
+import { pressButton } from "@test/render-app";
 
 function getDistanceFromCenter(position: Position): number {
   const { center, zoom } = getMapProps().camera;
@@ -188,6 +167,19 @@ describe("the camera", () => {
     expect(Math.max(...distances)).toBeLessThan(getMapProps().size.height / 2);
   });
 
+  it("frames the whole of a zone for Go to", async () => {
+    const farCorner = offsetPosition(3000);
+    const coordinates = [ORIGIN, offsetPosition(0, 100), farCorner].map(toCoordinate);
+    await openMap({ zones: [buildZone({ coordinates })] });
+    await pressMap(ORIGIN);
+    await pressButton("Open Alder fen");
+
+    await pressButton(/^Go to/);
+
+    await screen.findByRole("button", { name: "Stop guidance" });
+    expect(getDistanceFromCenter(farCorner)).toBeLessThan(getMapProps().size.height / 2);
+  });
+
   it("redraws only the live segment on a fix", async () => {
     const { device } = await openMap();
     await emitFix(device);
@@ -208,134 +200,5 @@ describe("the camera", () => {
     await openMap({ ...RECORDS, settings: { units: "imperial" } });
 
     expect(screen.getByRole("img", { name: "Scale: 200 ft" })).toBeOnTheScreen();
-  });
-});
-
-describe("layers", () => {
-  it("shows the chosen layer", async () => {
-    await openMap();
-    await pressButton("Map layers");
-
-    await chooseOption("Satellite");
-
-    await waitFor(() => expect(getMapProps().layer).toBe("satellite"));
-  });
-
-  it("draws mini maps on the chosen layer too", async () => {
-    await openMap({ ...RECORDS, settings: { mapLayer: "terrain" } });
-    await pressMap(LOG_POSITION);
-
-    await pressButton("Open Spring");
-
-    await waitFor(() => expect(getMapProps()).toMatchObject({ layer: "terrain", isInteractive: false }));
-  });
-
-  it("replaces Google's map with the grid", async () => {
-    await openMap({ ...RECORDS, settings: { mapLayer: "grid" } });
-
-    expect(screen.queryByTestId(FAKE_MAP_TEST_ID)).not.toBeOnTheScreen();
-  });
-
-  it("draws the overlays on the grid without a key", async () => {
-    await openMap(RECORDS, omitKey);
-
-    expect(screen.getByRole("img", { name: "Water log" })).toBeOnTheScreen();
-  });
-
-  it("disables Google's layers without a key", async () => {
-    await openMap(RECORDS, omitKey);
-
-    await pressButton("Map layers");
-
-    expect(screen.getByRole("radio", { name: "Satellite" })).toBeDisabled();
-  });
-
-  it("says that there is no base map offline", async () => {
-    await openMap(RECORDS, (device) => device.networkMonitor.setOnline(false));
-
-    expect(screen.getByText("Offline · no base map")).toBeOnTheScreen();
-  });
-
-  it("links to the list of offline maps", async () => {
-    await openMap();
-    await pressButton("Map layers");
-
-    await pressButton("Manage offline maps");
-
-    expect(await screen.findByRole("heading", { name: "Offline maps" })).toBeOnTheScreen();
-  });
-});
-
-describe("when Google's map does not load", () => {
-  beforeEach(
-    () => void jest.useFakeTimers({ advanceTimers: true, doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] }),
-  );
-  afterEach(() => void jest.useRealTimers());
-
-  function openUnloadedMap() {
-    return openMap(RECORDS, (device) => {
-      device.MapRenderer = UnloadedFakeMap;
-    });
-  }
-
-  function passTimeout() {
-    return act(() => jest.advanceTimersByTimeAsync(10_000));
-  }
-
-  it("draws the overlays on the grid after 10 s", async () => {
-    await openUnloadedMap();
-
-    await passTimeout();
-
-    expect(screen.getByRole("img", { name: "Water log" })).toBeOnTheScreen();
-  });
-
-  it("keeps a map that loads in time", async () => {
-    await openUnloadedMap();
-    act(() => getMapProps().onLoad?.());
-
-    await passTimeout();
-
-    expect(screen.getByTestId(FAKE_MAP_TEST_ID)).toBeOnTheScreen();
-  });
-
-  it("does not save the switch", async () => {
-    const { runtime } = await openUnloadedMap();
-
-    await passTimeout();
-
-    expect(await getSettings(runtime.database)).toMatchObject({ mapLayer: "standard" });
-  });
-
-  it("keeps the camera on the grid", async () => {
-    await openUnloadedMap();
-    await panMap({ center: ORIGIN, zoom: 12 });
-
-    await passTimeout();
-
-    expect(screen.getByRole("img", { name: "Scale: 2 km" })).toBeOnTheScreen();
-  });
-
-  it("returns to Google's map, at the same camera, on a retry", async () => {
-    await openUnloadedMap();
-    await panMap(DISTANT_CAMERA);
-    await passTimeout();
-    await pressButton("Map layers");
-
-    await pressButton("Try again");
-
-    expect(getMapProps().camera).toEqual(DISTANT_CAMERA);
-  });
-
-  it("keeps the shape that is being drawn", async () => {
-    await openUnloadedMap();
-    await pressButton("+ Zone");
-    await waitFor(() => expect(getMapOverlays().shape).toBeDefined());
-    await pressMap(ORIGIN);
-    await pressMap(offsetPosition(50));
-
-    await passTimeout();
-
-    expect(screen.getAllByRole("img", { name: /^Point/ })).toHaveLength(2);
   });
 });

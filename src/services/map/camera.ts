@@ -16,18 +16,22 @@ const MIN_FIT_EXTENT = 64;
 export interface MapFrame {
   size: MapSize;
   insets: MapInsets;
+  /** The width, in points, to leave free along the right edge. */
+  rightInset?: number;
 }
 
 /** Returns the camera that shows `position` midway between the top and bottom panels. */
-export function centerCamera(position: Position, zoom: number, { insets }: MapFrame): MapCamera {
+export function centerCamera(position: Position, zoom: number, { insets, rightInset = 0 }: MapFrame): MapCamera {
   const { x, y } = projectPosition(position);
-  return { center: unprojectPoint({ x, y: y + (insets.bottom - insets.top) / 2 / getWorldSize(zoom) }), zoom };
+  const worldSize = getWorldSize(zoom);
+  const center = { x: x + rightInset / 2 / worldSize, y: y + (insets.bottom - insets.top) / 2 / worldSize };
+  return { center: unprojectPoint(center), zoom };
 }
 
 /** Returns the closest camera, up to `maxZoom`, that shows all of `bounds` between the top and bottom panels. */
 export function fitCamera(bounds: Bounds, frame: MapFrame, maxZoom = WALKING_ZOOM): MapCamera {
-  const { size, insets } = frame;
-  const width = Math.max(MIN_FIT_EXTENT, size.width - 2 * FIT_PADDING);
+  const { size, insets, rightInset = 0 } = frame;
+  const width = Math.max(MIN_FIT_EXTENT, size.width - rightInset - 2 * FIT_PADDING);
   const height = Math.max(MIN_FIT_EXTENT, size.height - insets.top - insets.bottom - 2 * FIT_PADDING);
   const worldSize = Math.min(width / (bounds.maxX - bounds.minX), height / (bounds.maxY - bounds.minY));
   const zoom = Math.max(MIN_ZOOM, Math.min(Math.log2(worldSize / getWorldSize(0)), maxZoom, MAX_ZOOM));

@@ -48,7 +48,8 @@ export function projectPath({ coordinates, geometryType }: Path): Vertex[] {
 
 /**
  * Runs Douglas-Peucker between two indexes with no tolerance, and records on each vertex the distance at which it was
- * chosen. Simplifying for any zoom is then a filter. Returns the highest significance that it found.
+ * chosen, which simplify-js does not expose. Simplifying for any zoom is then a filter. Returns the highest
+ * significance that it found.
  */
 function rankVertices(vertices: Vertex[], startIndex: number, endIndex: number, limit = Infinity): number {
   const start = vertices[startIndex];

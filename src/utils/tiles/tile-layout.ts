@@ -71,3 +71,9 @@ export function layOutTiles(offlineMap: OfflineMap, viewport: TileViewport): Til
     },
   };
 }
+
+/** The share of the viewport, from 0 to 1, that lies within the map's bounds. */
+export function getCoveredShare(offlineMap: OfflineMap, viewport: TileViewport): number {
+  const frame = layOutTiles(offlineMap, viewport)?.frame;
+  return frame ? (frame.width * frame.height) / (viewport.width * viewport.height) : 0;
+}

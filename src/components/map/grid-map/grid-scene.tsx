@@ -5,6 +5,7 @@ import { DIMMED_OPACITY } from "@/constants/map-style";
 import type { OfflineMap } from "@/data/entities/offline-map";
 import type { MapRendererProps } from "@/data/services/map-renderer";
 import { createScreenProjection } from "@/services/map/screen-projection";
+import { getCoveredShare } from "@/utils/tiles/tile-layout";
 
 import { OfflineTileLayer } from "../../offline-map/offline-tile-layer";
 import { GridLines } from "./grid-lines";
@@ -18,6 +19,11 @@ export interface GridMapProps extends MapRendererProps {
   offlineMap: OfflineMap | null;
 }
 
+/** An offline map stays light in the dark theme, so the overlays take the colours for whichever fills more of the view. */
+function isGroundDark({ isDark, offlineMap, camera, size }: GridMapProps): boolean {
+  return isDark && (!offlineMap || getCoveredShare(offlineMap, { ...camera, ...size }) < 0.5);
+}
+
 /** Everything on the map for one camera, from the bottom up, extended by `overscan` points on each side. */
 export function GridScene({ overscan, ...props }: GridMapProps & { overscan: number }) {
   const { camera, offlineMap, overlays, selectedId, shape, position, liveLine, guideLine } = props;
@@ -28,8 +34,7 @@ export function GridScene({ overscan, ...props }: GridMapProps & { overscan: num
     () => offlineMap && <OfflineTileLayer offlineMap={offlineMap} {...camera} width={width} height={height} />,
     [offlineMap, camera, width, height],
   );
-  // An offline map is only slightly dimmed in the dark theme, so it needs the overlay colours for a light ground.
-  const layerProps = { projection, isDark: props.isDark && !offlineMap };
+  const layerProps = { projection, isDark: isGroundDark(props) };
   const overlayStyle = [StyleSheet.absoluteFill, shape && styles.dimmed];
 
   return (

@@ -41,7 +41,7 @@ function ClusterDisc({ center, count }: { center: Point; count: number }) {
       diameter={MARKER_SIZES.cluster}
       style={styles.cluster}
     >
-      <Text allowFontScaling={false} style={styles.count}>
+      <Text allowFontScaling={false} style={[styles.count, count >= 100 && styles.longCount]}>
         {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
       </Text>
     </MarkerDisc>
@@ -72,6 +72,7 @@ export const MarkerLayer = memo(function MarkerLayer({ projection, markers, sele
 const styles = StyleSheet.create({
   cluster: { backgroundColor: MARKER_COLOURS.cluster },
   count: { color: MARKER_COLOURS.border, fontFamily: FONT_FAMILIES.semiBold, fontSize: 13 },
+  longCount: { fontSize: 11 },
   selection: {
     backgroundColor: SELECTION_FILL,
     borderWidth: 2,

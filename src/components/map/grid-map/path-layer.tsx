@@ -1,6 +1,4 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import Svg from "react-native-svg";
 
 import { getMapColours, STROKE_WIDTHS } from "@/constants/map-style";
 import type { MapOverlays } from "@/data/services/map-renderer";
@@ -8,6 +6,7 @@ import type { ScreenProjection } from "@/services/map/screen-projection";
 import { placeZoneLabels } from "@/services/map/zone-labels";
 import { adaptZoneColour } from "@/utils/map-colours";
 
+import { CroppedSvg } from "./cropped-svg";
 import { CasedLines, Casing, FilledRings } from "./svg-paths";
 import { ZoneLabels } from "./zone-labels";
 
@@ -24,11 +23,13 @@ export const PathLayer = memo(function PathLayer({ projection, overlays, selecte
   const { toPoint, toPoints, size } = projection;
   const zones = overlays.zones.map((zone) => ({ zone, points: toPoints(zone) }));
   const rings = zones.filter(({ zone }) => zone.geometryType === "polygon").map(({ points }) => points);
+  const otherTrails = overlays.trails.filter(({ trailId }) => trailId !== selectedId).map(toPoints);
+  const selectedTrail = overlays.trails.filter(({ trailId }) => trailId === selectedId).map(toPoints);
   const markerPoints = overlays.markers.map(({ position }) => toPoint(position));
   const trailProps = { colour: getMapColours(isDark).trail, isDark, testID: "map-trails" };
   return (
     <>
-      <Svg {...size} style={StyleSheet.absoluteFill}>
+      <CroppedSvg paths={[...zones.map(({ points }) => points), ...otherTrails, ...selectedTrail]} sceneSize={size}>
         <Casing paths={rings} width={STROKE_WIDTHS.outline} isDark={isDark} />
         {zones.map(({ zone, points }) => {
           const extraWidth = zone.id === selectedId ? STROKE_WIDTHS.selection : 0;
@@ -39,17 +40,9 @@ export const PathLayer = memo(function PathLayer({ projection, overlays, selecte
             <CasedLines key={zone.id} {...zoneProps} width={STROKE_WIDTHS.corridor + extraWidth} isDark={isDark} />
           );
         })}
-        <CasedLines
-          {...trailProps}
-          paths={overlays.trails.filter(({ trailId }) => trailId !== selectedId).map(toPoints)}
-          width={STROKE_WIDTHS.trail}
-        />
-        <CasedLines
-          {...trailProps}
-          paths={overlays.trails.filter(({ trailId }) => trailId === selectedId).map(toPoints)}
-          width={STROKE_WIDTHS.trail + STROKE_WIDTHS.selection}
-        />
-      </Svg>
+        <CasedLines {...trailProps} paths={otherTrails} width={STROKE_WIDTHS.trail} />
+        <CasedLines {...trailProps} paths={selectedTrail} width={STROKE_WIDTHS.trail + STROKE_WIDTHS.selection} />
+      </CroppedSvg>
       {hasLabels && <ZoneLabels labels={placeZoneLabels(zones, markerPoints)} isDark={isDark} />}
     </>
   );

@@ -39,10 +39,8 @@ export function useGridCamera({
 
   function requestRedraw(nextCamera: WorldCamera) {
     "worklet";
-    // An animation mutates the object that it animates.
-    const snapshot = { ...nextCamera };
-    lastRedraw.set({ camera: snapshot, time: Date.now() });
-    scheduleOnRN(drawCamera, snapshot);
+    lastRedraw.set({ camera: nextCamera, time: Date.now() });
+    scheduleOnRN(drawCamera, nextCamera);
   }
 
   function animateTo(target: WorldCamera, duration: number) {
@@ -55,7 +53,7 @@ export function useGridCamera({
   }
 
   useAnimatedReaction(
-    () => ({ ...liveCamera.get() }),
+    () => liveCamera.get(),
     (current) => {
       const last = lastRedraw.get();
       const isStale =

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { buildOfflineMap } from "@test/offline-map-builders";
 
 import { listAddresses } from "../tile-address";
-import { layOutTiles, MAX_VISIBLE_TILE_COUNT } from "../tile-layout";
+import { getCoveredShare, layOutTiles, MAX_VISIBLE_TILE_COUNT } from "../tile-layout";
 
 const VIEWPORT = { center: { lat: 46, lon: 14 }, zoom: 14, width: 390, height: 844 };
 const WORLD_MAP = buildOfflineMap({ west: -180, south: -85, east: 180, north: 85, minZoom: 0, maxZoom: 18 });
@@ -66,4 +66,12 @@ it("covers any viewport with a bounded number of tiles", () => {
       expect(Math.max(...frames.map(({ top, height }) => top + height))).toBeGreaterThanOrEqual(843.999);
     }),
   );
+});
+
+it.each([
+  { west: 13, expectedShare: 1 },
+  { west: 14, expectedShare: 0.5 },
+  { west: 14.5, expectedShare: 0 },
+])("covers $expectedShare of the viewport when its western edge is $west°", ({ west, expectedShare }) => {
+  expect(getCoveredShare(buildOfflineMap({ west }), VIEWPORT)).toBeCloseTo(expectedShare, 6);
 });
