@@ -64,6 +64,8 @@ export async function saveForm(): Promise<void> {
 export async function takePhoto(): Promise<void> {
   await pressButton("Camera");
   await screen.findByRole("button", { name: "Remove photo 1" });
+  // The buttons stay disabled until the draft lists the photo.
+  await waitFor(() => expect(screen.getByRole("button", { name: "Camera" })).toBeEnabled());
 }
 
 export async function startMemo(): Promise<void> {

@@ -77,6 +77,27 @@ test("log form while a photo is being stored", async ({ page, preview, takeScree
   await takeScreenshot("log-form-adding-photo");
 });
 
+test("log form with photos that are not attached yet", async ({ page, preview, takeScreenshot }) => {
+  await preview.open();
+  await openLogForm(page, preview, "Photo");
+  // Steps through the flow, so that the disk fills after the picker returns and before encoding.
+  await preview.setOptions({ storage: "stalled" });
+  await preview.pressButton("Gallery");
+  await expect.poll(() => preview.listFiles("tmp")).toHaveLength(2);
+  await preview.setOptions({ storage: "normal", database: "stalled" });
+  await expect(page.getByText("2 of 20")).toBeVisible();
+  await preview.setOptions({ storage: "full", database: "normal" });
+  await scrollToText(page, /aren't attached yet/);
+  await takeScreenshot("log-form-not-attached");
+
+  await preview.setOptions({ storage: "normal" });
+  await preview.fillField("Notes", "Gravel bar");
+  await expect(page.getByText(/^Storage may be full/)).toBeHidden();
+  await preview.relaunch();
+  await scrollToText(page, /aren't attached yet/);
+  await takeScreenshot("log-form-interrupted");
+});
+
 test("log form without permissions", async ({ page, preview, takeScreenshot }) => {
   await preview.open({ location: "denied", camera: "denied", gallery: "denied", microphone: "denied" });
   await openLogForm(page, preview, "Water");

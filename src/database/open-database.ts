@@ -14,19 +14,13 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-export interface OpenedDatabase {
-  database: Database;
-  /** True when this call created the schema. */
-  isNewDatabase: boolean;
-}
-
 async function readSchemaVersion(connection: DatabaseConnection): Promise<number> {
   const [row] = await connection.query<{ user_version: number }>("PRAGMA user_version");
   return row?.user_version ?? 0;
 }
 
 /** Opens and migrates the database. On any failure it closes the connection and leaves the stored data as it was. */
-export async function openDatabase(provider: DatabaseProvider, migrations = MIGRATIONS): Promise<OpenedDatabase> {
+export async function openDatabase(provider: DatabaseProvider, migrations = MIGRATIONS): Promise<Database> {
   const connection = await provider.open();
   try {
     const storedVersion = await readSchemaVersion(connection);
@@ -39,8 +33,7 @@ export async function openDatabase(provider: DatabaseProvider, migrations = MIGR
       if (index < storedVersion) continue;
       await connection.executeScript(`BEGIN IMMEDIATE; ${migration}; PRAGMA user_version=${index + 1}; COMMIT`);
     }
-    const database = new Kysely<Tables>({ dialect: createConnectionDialect(connection) });
-    return { database, isNewDatabase: storedVersion === 0 };
+    return new Kysely<Tables>({ dialect: createConnectionDialect(connection) });
   } catch (error) {
     // Closing rolls back an unfinished migration.
     await connection.close();

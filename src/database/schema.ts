@@ -35,17 +35,19 @@ export interface Tables {
   /** `lat` and `lon` are the mean of the vertices; `coordinates` is JSON. */
   zone: Omit<Zone, "coordinates"> & Position & SearchColumns & { coordinates: string };
   media: Media & { logId: GeneratedAlways<string | null>; zoneId: GeneratedAlways<string | null> };
-  /** `fields` and `attachments` are JSON. */
+  /** `fields`, `attachments` and `captures` are JSON. */
   draft: {
     recordId: string;
     recordType: "log" | "zone";
     expeditionId: string;
     fields: string;
     attachments: string;
+    captures: Generated<string>;
     updatedAt: number;
   };
   offlineMap: OfflineMap;
   settings: Settings & { id: 1 };
+  databaseInfo: { createdAt: number };
 }
 
 /** The database or one of its transactions. */

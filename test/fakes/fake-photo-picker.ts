@@ -1,6 +1,6 @@
 import { TEMPORARY_DIRECTORY } from "@/constants/directories";
 import type { PermissionStatus } from "@/data/services/common";
-import type { PhotoPicker, PhotoSource, PickedPhoto } from "@/data/services/photo-picker";
+import type { PhotoPicker, PhotoSource } from "@/data/services/photo-picker";
 import { createId } from "@/utils/create-id";
 
 import type { NodeFileStore } from "./node-file-store";
@@ -18,20 +18,26 @@ export class FakePhotoPicker implements PhotoPicker {
   }
 
   pickPhotos(_source: PhotoSource, maxCount: number) {
-    return Promise.resolve(this.createPhotos(Math.min(this.pickCount, maxCount)));
+    return Promise.resolve(this.createOriginals(Math.min(this.pickCount, maxCount)));
   }
 
   recoverPendingPhotos() {
-    const photos = this.createPhotos(this.pendingPhotoCount);
+    const paths = this.createOriginals(this.pendingPhotoCount);
     this.pendingPhotoCount = 0;
-    return Promise.resolve(photos);
+    return Promise.resolve(paths);
   }
 
-  private createPhotos(photoCount: number): PickedPhoto[] {
+  encodeJpeg(originalPath: string) {
+    const path = `${TEMPORARY_DIRECTORY}/${createId()}.jpg`;
+    this.fileStore.writeFile(path, this.fileStore.readFile(originalPath));
+    return Promise.resolve({ path, width: 4000, height: 3000 });
+  }
+
+  private createOriginals(photoCount: number): string[] {
     return Array.from({ length: photoCount }, () => {
-      const path = `${TEMPORARY_DIRECTORY}/${createId()}.jpg`;
+      const path = `${TEMPORARY_DIRECTORY}/${createId()}.heic`;
       this.fileStore.writeFile(path, `photo ${path}`);
-      return { path, width: 4000, height: 3000 };
+      return path;
     });
   }
 }

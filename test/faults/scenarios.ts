@@ -9,12 +9,11 @@ import { listMedia } from "@/database/repositories/media-repository";
 import { deleteExpedition } from "@/services/expedition/delete-expedition";
 import { prepareImport } from "@/services/import/prepare-import";
 import { storeImport } from "@/services/import/store-import";
-import { LOG_FORM } from "@/services/log/log-form-definition";
-import { storeAttachment } from "@/services/media/store-attachment";
-import { saveRecord } from "@/services/record/save-record";
+import { createId } from "@/utils/create-id";
 
-import { buildFix, buildLog, EXPEDITION_ID, offsetPosition } from "../builders";
+import { buildFix, EXPEDITION_ID, offsetPosition } from "../builders";
 import { pickNodeFile } from "../fakes/fake-file-picker";
+import { openLogEditor } from "../log-editor";
 import type { TestDevice } from "../test-device";
 import { BACKUP_PATH, STORED_SHAPE } from "./template-device";
 
@@ -71,19 +70,14 @@ const savingWithMedia: Scenario = {
     const runtime = await device.openRuntime();
     device.photoPicker.pickCount = PHOTOS_PER_LOG;
     for (let logIndex = 0; logIndex < 15; logIndex++) {
-      const log = buildLog();
+      const logId = createId();
       // The second save is an edit that replaces both photos.
       for (let saveIndex = 0; saveIndex < 2; saveIndex++) {
-        const photos = await device.photoPicker.pickPhotos("gallery", PHOTOS_PER_LOG);
-        const attachments = await Promise.all(
-          photos.map((photo) => storeAttachment(runtime, { type: "photo", ...photo })),
-        );
-        await saveRecord(runtime, LOG_FORM, {
-          target: { recordId: log.id, expeditionId: EXPEDITION_ID },
-          input: log,
-          attachments,
-        });
-        acknowledge(log.id);
+        const { content, attachments, save } = await openLogEditor(runtime, logId);
+        for (const attachment of content.attachments) await attachments.remove(attachment);
+        await attachments.addPhotos("gallery");
+        await save();
+        acknowledge(logId);
       }
     }
   },
@@ -138,7 +132,7 @@ const migrating: Scenario = {
     await openDatabase(device.databaseProvider, [...MIGRATIONS, ...TEST_MIGRATIONS]);
   },
   async verify(device) {
-    const { database } = await openDatabase(device.databaseProvider, [...MIGRATIONS, ...TEST_MIGRATIONS]);
+    const database = await openDatabase(device.databaseProvider, [...MIGRATIONS, ...TEST_MIGRATIONS]);
     const { rows } =
       await sql`SELECT updatedAt - observedAt AS migrationCount FROM log UNION SELECT updatedAt - createdAt FROM zone`.execute(
         database,

@@ -2,13 +2,15 @@ import { deepStrictEqual, ok } from "node:assert/strict";
 
 import { sql } from "kysely";
 
-import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from "@/constants/directories";
+import { listDraftPaths } from "@/data/entities/draft";
+import { listDrafts } from "@/database/repositories/draft-repository";
 import type { Database } from "@/database/schema";
 import type { AppRuntime } from "@/services/app-runtime";
 import { purgeHiddenExpeditions } from "@/services/expedition/delete-expedition";
 import { deleteOrphanFiles } from "@/services/media/delete-orphan-files";
 import { getPathLengthM } from "@/utils/geo/distance";
 
+import { listMediaPaths } from "../log-editor";
 import { BACKUP_PATH } from "./template-device";
 
 const DISTANCE_TOLERANCE_M = 1e-6;
@@ -47,11 +49,15 @@ async function verifyTotals(database: Database): Promise<void> {
 }
 
 async function verifyFiles({ database, fileStore }: AppRuntime): Promise<void> {
-  const media = await database.selectFrom("media").select(["fileUri as path", "byteSize"]).orderBy("fileUri").execute();
-  const files = [...(await fileStore.listFiles(MEDIA_DIRECTORY)), ...(await fileStore.listFiles(TEMPORARY_DIRECTORY))];
+  const media = await database.selectFrom("media").select(["fileUri", "byteSize"]).execute();
+  for (const { fileUri, byteSize } of media) deepStrictEqual((await fileStore.getInfo(fileUri))?.byteSize, byteSize);
+  const draftPaths = (await listDrafts(database)).flatMap((draft) => {
+    ok(draft, "a draft is unreadable");
+    return listDraftPaths(draft);
+  });
   deepStrictEqual(
-    files.map(({ path, byteSize }) => ({ path, byteSize })),
-    media,
+    new Set(await listMediaPaths({ fileStore })),
+    new Set([...media.map(({ fileUri }) => fileUri), ...draftPaths]),
   );
   ok(await fileStore.getInfo(BACKUP_PATH), `${BACKUP_PATH} was deleted`);
 }

@@ -39,12 +39,20 @@ export function AttachmentNotice({ editor, state: { attachments, captures, isBus
     );
   }
   if (captures.length > 0) {
+    const hasFailed = problem === "storeFailed";
     return (
       <>
-        <Notice tone="error" message={t("media.problem.storeFailed", { count: captures.length })} />
+        <Notice
+          tone={hasFailed ? "error" : "warning"}
+          message={t(hasFailed ? "media.problem.storeFailed" : "media.problem.interrupted", { count: captures.length })}
+        />
         <View style={styles.row}>
           <Button variant="text" label={t("media.problem.leaveOut")} onPress={() => editor.discardCaptures()} />
-          <Button variant="tonal" label={t("common.retry")} onPress={() => editor.retryCaptures()} />
+          <Button
+            variant="tonal"
+            label={t(hasFailed ? "common.retry" : "media.problem.attach")}
+            onPress={() => editor.retryCaptures()}
+          />
         </View>
       </>
     );

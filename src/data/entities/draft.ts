@@ -1,3 +1,4 @@
+import type { Capture } from "./capture";
 import type { Attachment, MediaOwner } from "./media";
 
 /** The record that a form edits. A new record has its ID before it is saved. */
@@ -13,5 +14,11 @@ export interface Draft extends RecordTarget {
   fields: unknown;
   /** Every attachment in the form, including those that the stored record already has. */
   attachments: readonly Attachment[];
+  /** The photos and memos that are not attachments yet. */
+  captures: readonly Capture[];
   updatedAt: number;
+}
+
+export function listDraftPaths({ attachments, captures }: Draft): string[] {
+  return [...attachments.map(({ fileUri }) => fileUri), ...captures.map(({ path }) => path)];
 }

@@ -10,7 +10,7 @@ import { insertExpedition } from "../repositories/expedition-repository";
 import { getSettings, updateSettings } from "../repositories/settings-repository";
 
 it("starts with the default settings", async () => {
-  const { database } = await openDatabase(new TestDevice().databaseProvider);
+  const database = await openDatabase(new TestDevice().databaseProvider);
 
   expect(await getSettings(database)).toMatchObject({ activeExpeditionId: null, units: "metric", gpsIntervalS: 5 });
 });
@@ -20,7 +20,7 @@ it("applies only the migrations that the stored database lacks", async () => {
   const migrations = [...MIGRATIONS, "UPDATE expedition SET name = name || '!'"];
   await openDatabase(device.relaunch().databaseProvider, migrations);
 
-  const { database } = await openDatabase(device.relaunch().databaseProvider, migrations);
+  const database = await openDatabase(device.relaunch().databaseProvider, migrations);
 
   expect(await database.selectFrom("expedition").select("name").execute()).toEqual([{ name: "River Survey!" }]);
 });
@@ -30,7 +30,7 @@ it("rolls back a migration that fails", async () => {
   const migrations = [...MIGRATIONS, "DELETE FROM expedition; SELECT missingColumn FROM log"];
   await expect(openDatabase(device.relaunch().databaseProvider, migrations)).rejects.toThrow("missingColumn");
 
-  const { database } = await openDatabase(device.relaunch().databaseProvider);
+  const database = await openDatabase(device.relaunch().databaseProvider);
 
   expect(await database.selectFrom("expedition").select("name").execute()).toEqual([{ name: "River Survey" }]);
 });
@@ -52,7 +52,7 @@ it("leaves a damaged database file unchanged", async () => {
 });
 
 it("commits both of two overlapping transactions", async () => {
-  const { database } = await openDatabase(new TestDevice().databaseProvider);
+  const database = await openDatabase(new TestDevice().databaseProvider);
 
   await Promise.all([
     database.transaction().execute((transaction) => updateSettings(transaction, { units: "imperial" })),
@@ -63,7 +63,7 @@ it("commits both of two overlapping transactions", async () => {
 });
 
 it("keeps an unrelated write when a transaction rolls back", async () => {
-  const { database } = await openDatabase(new TestDevice().databaseProvider);
+  const database = await openDatabase(new TestDevice().databaseProvider);
 
   await Promise.allSettled([
     database.transaction().execute(async (transaction) => {
@@ -77,7 +77,7 @@ it("keeps an unrelated write when a transaction rolls back", async () => {
 });
 
 it("reports the full disk when SQLite has already rolled the transaction back", async () => {
-  const { database } = await openDatabase(new TestDevice().databaseProvider);
+  const database = await openDatabase(new TestDevice().databaseProvider);
   await sql`PRAGMA max_page_count = 1`.execute(database);
 
   const write = database

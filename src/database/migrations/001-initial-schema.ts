@@ -146,6 +146,7 @@ CREATE TABLE draft (
   expeditionId TEXT NOT NULL REFERENCES expedition ON DELETE CASCADE,
   fields TEXT NOT NULL,
   attachments TEXT NOT NULL,
+  captures TEXT NOT NULL DEFAULT '[]',
   updatedAt INTEGER NOT NULL
 ) STRICT;
 
@@ -176,4 +177,8 @@ CREATE TABLE settings (
   offlineMapId TEXT REFERENCES offlineMap ON DELETE SET NULL
 ) STRICT;
 INSERT INTO settings (id) VALUES (1);
+
+-- createdAt comes from the system clock, as file times do.
+CREATE TABLE databaseInfo (createdAt INTEGER NOT NULL) STRICT;
+INSERT INTO databaseInfo (createdAt) VALUES (round(unixepoch('subsec') * 1000));
 `;

@@ -1,5 +1,7 @@
+import type { Selectable } from "kysely";
 import { z } from "zod";
 
+import { captureSchema } from "@/data/entities/capture";
 import type { Draft } from "@/data/entities/draft";
 import { attachmentSchema } from "@/data/entities/media";
 import { logError } from "@/utils/log-error";
@@ -7,11 +9,13 @@ import { logError } from "@/utils/log-error";
 import type { Database, Tables } from "../schema";
 
 const attachmentListSchema = z.array(attachmentSchema);
+const captureListSchema = z.array(captureSchema);
 
-function parseDraftRow(row: Tables["draft"]): Draft | null {
+function parseDraftRow(row: Selectable<Tables["draft"]>): Draft | null {
   try {
     const attachments = attachmentListSchema.parse(JSON.parse(row.attachments));
-    return { ...row, fields: JSON.parse(row.fields), attachments };
+    const captures = captureListSchema.parse(JSON.parse(row.captures));
+    return { ...row, fields: JSON.parse(row.fields), attachments, captures };
   } catch (error) {
     logError(`Parsing of draft ${row.recordId}`, error);
     return null;
@@ -19,7 +23,12 @@ function parseDraftRow(row: Tables["draft"]): Draft | null {
 }
 
 export async function upsertDraft(database: Database, draft: Draft): Promise<void> {
-  const row = { ...draft, fields: JSON.stringify(draft.fields), attachments: JSON.stringify(draft.attachments) };
+  const row = {
+    ...draft,
+    fields: JSON.stringify(draft.fields),
+    attachments: JSON.stringify(draft.attachments),
+    captures: JSON.stringify(draft.captures),
+  };
   await database
     .insertInto("draft")
     .values(row)

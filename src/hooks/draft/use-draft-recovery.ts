@@ -20,10 +20,7 @@ export function useDraftRecovery(): void {
   const recoverDraft = useEffectEvent(async () => {
     const draft = await findDraftToReopen(runtime.database);
     if (draft) {
-      await attachPendingPhotos(runtime, draft).catch((error: unknown) => {
-        logError("Recovery of pending photos", error);
-        showSnackbar({ text: t("media.problem.photoFailed") });
-      });
+      if (!(await attachPendingPhotos(runtime, draft))) showSnackbar({ text: t("media.problem.photoFailed") });
       const { recordType, recordId, expeditionId } = draft;
       navigation.navigate(RECORD_FORM_ROUTES[recordType], { recordId, expeditionId });
     }

@@ -37,18 +37,44 @@ beforeEach(() => {
   nativePicker.launchImageLibraryAsync.mockResolvedValue(createPickerResult("a.heic", "b.heic", "c.heic"));
 });
 
-it("re-encodes a photo as JPEG", async () => {
-  await devicePhotoPicker.pickPhotos("camera", 1);
+async function takePhoto(): Promise<string> {
+  const [originalPath = ""] = await devicePhotoPicker.pickPhotos("camera", 1);
+  return originalPath;
+}
 
-  expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///mock/cache/camera.heic");
+function readFile(path: string): Promise<string> {
+  return new File(deviceFileStore.getUri(path)).text();
+}
+
+it("returns the original in the temporary directory without decoding it", async () => {
+  const originalPath = await takePhoto();
+
+  expect(originalPath).toMatch(/^tmp\/.+\.heic$/);
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+});
+
+it("re-encodes a photo as JPEG", async () => {
+  const originalPath = await takePhoto();
+
+  await devicePhotoPicker.encodeJpeg(originalPath);
+
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(deviceFileStore.getUri(originalPath));
   expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
 });
 
 it("returns the re-encoded file in the temporary directory, with its upright size", async () => {
-  const [photo] = await devicePhotoPicker.pickPhotos("camera", 1);
+  const photo = await devicePhotoPicker.encodeJpeg(await takePhoto());
 
   expect(photo).toEqual({ path: expect.stringMatching(/^tmp\/.+\.jpg$/), width: 3000, height: 4000 });
-  expect(await new File(deviceFileStore.getUri(photo?.path ?? "")).text()).toBe("JPEG");
+  expect(await readFile(photo.path)).toBe("JPEG");
+});
+
+it("keeps the original of a re-encoded photo", async () => {
+  const originalPath = await takePhoto();
+
+  await devicePhotoPicker.encodeJpeg(originalPath);
+
+  expect(await readFile(originalPath)).toBe("HEIC original");
 });
 
 it("leaves no copy in the cache directory", async () => {
@@ -60,7 +86,7 @@ it("leaves no copy in the cache directory", async () => {
 it("releases the decoded image when saving fails", async () => {
   mockImage.saveAsync.mockRejectedValueOnce(new Error("ENOSPC"));
 
-  await expect(devicePhotoPicker.pickPhotos("camera", 1)).rejects.toThrow("ENOSPC");
+  await expect(devicePhotoPicker.encodeJpeg(await takePhoto())).rejects.toThrow("ENOSPC");
 
   expect(mockImage.release).toHaveBeenCalledTimes(1);
   expect(mockContext.release).toHaveBeenCalledTimes(1);

@@ -1,9 +1,9 @@
-import { ImageManipulator, SaveFormat, type ImageResult } from "expo-image-manipulator";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-import type { PhotoPicker, PickedPhoto } from "@/data/services/photo-picker";
+import type { EncodedPhoto, PhotoPicker } from "@/data/services/photo-picker";
 
-import { deleteFileIfPresent, moveToTemporaryDirectory } from "../document-paths";
+import { getDocumentUri, moveToTemporaryDirectory } from "../document-paths";
 
 const JPEG_QUALITY = 0.9;
 
@@ -11,25 +11,21 @@ const JPEG_QUALITY = 0.9;
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"], quality: 1 };
 
 /** The picker can return HEIC, even in a file named .jpeg. Re-encoding also rotates the pixels upright and drops EXIF. */
-async function encodeJpeg(sourceUri: string): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(sourceUri);
+async function encodeJpeg(originalPath: string): Promise<EncodedPhoto> {
+  const context = ImageManipulator.manipulate(getDocumentUri(originalPath));
   try {
     const image = await context.renderAsync();
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }).finally(() => image.release());
+    const { uri, width, height } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
+    return { path: await moveToTemporaryDirectory(uri, "jpg"), width, height };
   } finally {
     context.release();
   }
 }
 
-async function storePhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedPhoto[]> {
-  const photos: PickedPhoto[] = [];
-  // One at a time: a decoded 50-megapixel photo takes 200 MB.
-  for (const asset of assets) {
-    const { uri, width, height } = await encodeJpeg(asset.uri);
-    photos.push({ path: await moveToTemporaryDirectory(uri, "jpg"), width, height });
-    deleteFileIfPresent(asset.uri);
-  }
-  return photos;
+function moveOriginals(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
+  return Promise.all(assets.map(({ uri }) => moveToTemporaryDirectory(uri, uri.slice(uri.lastIndexOf(".") + 1))));
 }
 
 export const devicePhotoPicker: PhotoPicker = {
@@ -50,12 +46,14 @@ export const devicePhotoPicker: PhotoPicker = {
             selectionLimit: maxCount,
           });
     // The file chooser of older Android versions ignores selectionLimit.
-    return storePhotos(assets?.slice(0, maxCount) ?? []);
+    return moveOriginals(assets?.slice(0, maxCount) ?? []);
   },
 
   async recoverPendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
     if (result && "code" in result) throw new Error(`getPendingResultAsync returned ${result.code}: ${result.message}`);
-    return storePhotos(result?.assets ?? []);
+    return moveOriginals(result?.assets ?? []);
   },
+
+  encodeJpeg,
 };

@@ -126,6 +126,19 @@ describe("drafts", () => {
     expect(await listRows(runtime, "media")).toMatchObject([{ type: "photo" }]);
   });
 
+  it("offers to attach a photo that a kill interrupted", async () => {
+    const { device } = await openNewLogForm();
+    const encodeJpeg = jest.spyOn(device.photoPicker, "encodeJpeg").mockReturnValue(new Promise(() => undefined));
+    await pressButton("Camera");
+    await waitFor(() => expect(encodeJpeg).toHaveBeenCalled());
+    await relaunchApp(device);
+    await screen.findByText("1 file isn't attached yet. It's safe on this phone.");
+
+    await pressButton("Attach");
+
+    expect(await screen.findByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
+  });
+
   it("asks before closing a restored form", async () => {
     const seededDevice = await openNewLogForm();
     await fillField("Notes", "Two pups");

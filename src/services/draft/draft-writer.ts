@@ -11,9 +11,14 @@ interface Options {
   getDraft: () => Draft | null;
 }
 
-/** Compares by identity: a change replaces `fields` or `attachments` instead of mutating it. */
+/** Compares by identity: a change replaces `fields`, `attachments` or `captures` instead of mutating it. */
 function hasSameContent(draft: Draft, otherDraft: Draft | null): boolean {
-  return otherDraft !== null && draft.fields === otherDraft.fields && draft.attachments === otherDraft.attachments;
+  return (
+    otherDraft !== null &&
+    draft.fields === otherDraft.fields &&
+    draft.attachments === otherDraft.attachments &&
+    draft.captures === otherDraft.captures
+  );
 }
 
 /** Keeps the draft row of one form current. Changes made during a write are merged into one further write. */

@@ -1,11 +1,9 @@
 import type { Draft } from "@/data/entities/draft";
-import { MAX_MEDIA_PER_RECORD } from "@/data/entities/media";
 import { listDrafts, upsertDraft } from "@/database/repositories/draft-repository";
 import { getExpedition } from "@/database/repositories/expedition-repository";
 import type { Database } from "@/database/schema";
 
-import type { AppRuntime } from "../app-runtime";
-import { storeAttachment } from "../media/store-attachment";
+import { AttachmentEditor, type AttachmentContext } from "../media/attachment-editor";
 import type { StorageContext } from "../storage-context";
 
 /** Returns the newest readable draft whose expedition is not being deleted. */
@@ -16,15 +14,22 @@ export async function findDraftToReopen(database: Database): Promise<Draft | nul
   return null;
 }
 
-/** Adds to `draft` the photos that the picker returned after Android had killed the app. */
-export async function attachPendingPhotos(
-  context: StorageContext & Pick<AppRuntime, "photoPicker">,
-  draft: Draft,
-): Promise<void> {
-  const photos = await context.photoPicker.recoverPendingPhotos();
-  const attachments = [...draft.attachments];
-  for (const photo of photos.slice(0, MAX_MEDIA_PER_RECORD - attachments.length)) {
-    attachments.push(await storeAttachment(context, { type: "photo", ...photo }));
-    await upsertDraft(context.database, { ...draft, attachments });
-  }
+/**
+ * Adds to `draft` the photos that the picker returned after Android had killed the app. Returns false when the picker
+ * failed. Without such photos it leaves the draft's captures alone: if encoding one ran the app out of memory, an
+ * automatic retry would do so at every start.
+ */
+export async function attachPendingPhotos(context: StorageContext & AttachmentContext, draft: Draft): Promise<boolean> {
+  const editor: AttachmentEditor = new AttachmentEditor(context, {
+    attachments: draft.attachments,
+    captures: draft.captures,
+    storedIds: [],
+    isEditable: () => true,
+    waitForDraft: () => {
+      const { attachments, captures } = editor.state.get();
+      return upsertDraft(context.database, { ...draft, attachments, captures });
+    },
+  });
+  await editor.addPendingPhotos();
+  return editor.state.get().problem !== "photoFailed";
 }

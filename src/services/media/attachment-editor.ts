@@ -1,3 +1,4 @@
+import type { Capture } from "@/data/entities/capture";
 import { MAX_MEDIA_PER_RECORD, MAX_MEMO_DURATION_S, type Attachment } from "@/data/entities/media";
 import type { MemoRecording } from "@/data/services/memo-recorder";
 import type { PhotoSource } from "@/data/services/photo-picker";
@@ -6,7 +7,7 @@ import { ObservableState } from "@/utils/observable-state";
 
 import type { AppRuntime } from "../app-runtime";
 import { deleteFiles } from "./delete-files";
-import { storeAttachment, type Capture } from "./store-attachment";
+import { storeAttachment } from "./store-attachment";
 
 export type AttachmentContext = Pick<AppRuntime, "fileStore" | "clock" | "photoPicker" | "memoRecorder">;
 
@@ -14,7 +15,7 @@ export type AttachmentProblem = `${PhotoSource | "microphone"}Denied` | "photoFa
 
 export interface AttachmentState {
   attachments: readonly Attachment[];
-  /** Being stored while `isBusy`; otherwise storing them failed, and they are kept for a retry. */
+  /** Being stored while `isBusy`; otherwise a failure or a kill interrupted that, and they wait for a retry. */
   captures: readonly Capture[];
   memoRecording: MemoRecording | null;
   /** A picker or permission prompt is open, or a file is being stored. */
@@ -24,9 +25,10 @@ export interface AttachmentState {
 
 interface Options {
   attachments: readonly Attachment[];
+  captures: readonly Capture[];
   /** The attachments of the stored record. Only a save may delete their files. */
   storedIds: readonly string[];
-  /** Awaited before a picker opens, because Android can kill the app while it is open. */
+  /** Resolves once the draft lists the current attachments and captures. */
   waitForDraft: () => Promise<void>;
   /** False from the start of a save: the form still takes taps while it closes. */
   isEditable: () => boolean;
@@ -48,7 +50,7 @@ export class AttachmentEditor {
   ) {
     this.state = new ObservableState<AttachmentState>({
       attachments: options.attachments,
-      captures: [],
+      captures: options.captures,
       memoRecording: null,
       isBusy: false,
       problem: null,
@@ -69,10 +71,17 @@ export class AttachmentEditor {
       if ((await photoPicker.requestPermission(source)) !== "granted") {
         return this.state.update({ problem: `${source}Denied` });
       }
+      // Android can kill the app while the picker is open.
       await this.options.waitForDraft();
-      const photos = await photoPicker.pickPhotos(source, MAX_MEDIA_PER_RECORD - countAttachments(this.state.get()));
-      await this.storeCaptures(photos.map((photo) => ({ type: "photo", ...photo })));
+      await this.storePhotos(await photoPicker.pickPhotos(source, this.getRemainingCount()));
     });
+  }
+
+  /** Attaches the photos that the picker returned after Android had killed the app. */
+  async addPendingPhotos(): Promise<void> {
+    await this.runOperation("photoFailed", async () =>
+      this.storePhotos(await this.context.photoPicker.recoverPendingPhotos()),
+    );
   }
 
   async startMemo(): Promise<void> {
@@ -127,8 +136,9 @@ export class AttachmentEditor {
     this.state.update({ problem: null });
     await this.retryCaptures();
     await this.stopMemo();
-    const { problem } = this.state.get();
-    if (problem !== null) throw new Error(`An attachment could not be completed, with problem "${problem}"`);
+    const { problem, captures } = this.state.get();
+    if (problem === null && captures.length === 0) return;
+    throw new Error(`Attachments are incomplete, with problem "${problem}" and ${captures.length} captures`);
   }
 
   /** Deletes every file that this form added. */
@@ -141,7 +151,11 @@ export class AttachmentEditor {
   private canAdd(): boolean {
     const state = this.state.get();
     const isIdle = !state.isBusy && state.memoRecording === null;
-    return this.options.isEditable() && isIdle && countAttachments(state) < MAX_MEDIA_PER_RECORD;
+    return this.options.isEditable() && isIdle && this.getRemainingCount() > 0;
+  }
+
+  private getRemainingCount(): number {
+    return MAX_MEDIA_PER_RECORD - countAttachments(this.state.get());
   }
 
   private runOperation(problem: AttachmentProblem, operate: () => Promise<void>): Promise<void> {
@@ -152,8 +166,16 @@ export class AttachmentEditor {
     return this.operation;
   }
 
+  private async storePhotos(originalPaths: readonly string[]): Promise<void> {
+    if (originalPaths.length === 0) return;
+    await this.storeCaptures(originalPaths.slice(0, this.getRemainingCount()).map((path) => ({ type: "photo", path })));
+  }
+
+  /** The draft lists each file as a capture until it lists its attachment, so a kill in between loses neither. */
   private async storeCaptures(newCaptures: readonly Capture[]): Promise<void> {
     this.state.update({ captures: [...this.state.get().captures, ...newCaptures] });
+    await this.options.waitForDraft();
+    // One at a time, because encoding a photo takes much memory.
     for (const capture of this.state.get().captures) {
       try {
         const attachment = await storeAttachment(this.context, capture);
@@ -162,6 +184,8 @@ export class AttachmentEditor {
           attachments: [...attachments, attachment],
           captures: captures.filter((otherCapture) => otherCapture !== capture),
         });
+        await this.options.waitForDraft();
+        await deleteFiles(this.context.fileStore, [capture.path]);
       } catch (error) {
         this.reportProblem("storeFailed", error);
       }

@@ -1,4 +1,6 @@
 import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from "@/constants/directories";
+import { listDraftPaths } from "@/data/entities/draft";
+import { getDatabaseCreatedAt } from "@/database/repositories/database-info-repository";
 import { listDrafts } from "@/database/repositories/draft-repository";
 import { listMediaFileUris } from "@/database/repositories/media-repository";
 import type { Database } from "@/database/schema";
@@ -12,7 +14,7 @@ function readReferencedPaths(database: Database): Promise<Set<string> | null> {
     const paths = new Set(await listMediaFileUris(transaction));
     for (const draft of await listDrafts(transaction)) {
       if (!draft) return null;
-      for (const { fileUri } of draft.attachments) paths.add(fileUri);
+      for (const path of listDraftPaths(draft)) paths.add(path);
     }
     return paths;
   });
@@ -22,15 +24,16 @@ function readReferencedPaths(database: Database): Promise<Set<string> | null> {
 export async function deleteOrphanFiles({
   database,
   fileStore,
-  isNewDatabase,
   openedAt,
-}: Pick<AppRuntime, "database" | "fileStore" | "isNewDatabase" | "openedAt">): Promise<void> {
-  // Files beside a new database belong to a lost one, and may be all that is left of it.
-  if (isNewDatabase) return;
+}: Pick<AppRuntime, "database" | "fileStore" | "openedAt">): Promise<void> {
+  // Older files belong to a lost database, and may be all that is left of it.
+  const databaseCreatedAt = await getDatabaseCreatedAt(database);
   const files = [...(await fileStore.listFiles(MEDIA_DIRECTORY)), ...(await fileStore.listFiles(TEMPORARY_DIRECTORY))];
   const referencedPaths = await readReferencedPaths(database);
   if (!referencedPaths) return;
-  const orphans = files.filter(({ path, modifiedAt }) => modifiedAt < openedAt && !referencedPaths.has(path));
+  const orphans = files.filter(
+    ({ path, modifiedAt }) => databaseCreatedAt < modifiedAt && modifiedAt < openedAt && !referencedPaths.has(path),
+  );
   await deleteFiles(
     fileStore,
     orphans.map(({ path }) => path),

@@ -1,19 +1,18 @@
 import { MEDIA_DIRECTORY } from "@/constants/directories";
+import type { Capture } from "@/data/entities/capture";
 import type { Attachment } from "@/data/entities/media";
 import type { FileStore } from "@/data/services/file-store";
-import type { RecordedMemo } from "@/data/services/memo-recorder";
-import type { PickedPhoto } from "@/data/services/photo-picker";
 import { updateCrc32 } from "@/utils/crc32";
 import { createId } from "@/utils/create-id";
 import { createCheckpoint } from "@/utils/time-slicing";
 
-import type { StorageContext } from "../storage-context";
+import type { AppRuntime } from "../app-runtime";
+import { deleteFiles } from "./delete-files";
 
 // About 3 ms of hashing without a JIT.
 const CHUNK_BYTE_SIZE = 64 * 1024;
 
-/** A photo or memo that is still in the temporary directory. */
-export type Capture = ({ type: "photo" } & PickedPhoto) | ({ type: "audio" } & RecordedMemo);
+type StoreContext = Pick<AppRuntime, "fileStore" | "clock" | "photoPicker">;
 
 async function hashFile(fileStore: FileStore, path: string): Promise<Pick<Attachment, "byteSize" | "crc32">> {
   const checkpoint = createCheckpoint();
@@ -30,18 +29,28 @@ async function hashFile(fileStore: FileStore, path: string): Promise<Pick<Attach
   }
 }
 
-/** Moves `capture` into the media directory. After a failure the file is still at `capture.path`. */
-export async function storeAttachment(
-  { fileStore, clock }: Pick<StorageContext, "fileStore" | "clock">,
-  capture: Capture,
-): Promise<Attachment> {
+async function moveToMediaDirectory({ fileStore, clock }: StoreContext, path: string) {
   const id = createId();
-  const fileUri = `${MEDIA_DIRECTORY}/${id}${capture.path.slice(capture.path.lastIndexOf("."))}`;
-  const fileSummary = await hashFile(fileStore, capture.path);
-  await fileStore.move(capture.path, fileUri);
-  const dimensions =
-    capture.type === "photo"
-      ? { durationS: null, width: capture.width, height: capture.height }
-      : { durationS: capture.durationS, width: null, height: null };
-  return { id, type: capture.type, fileUri, ...fileSummary, ...dimensions, createdAt: clock.now() };
+  const fileUri = `${MEDIA_DIRECTORY}/${id}${path.slice(path.lastIndexOf("."))}`;
+  const fileSummary = await hashFile(fileStore, path);
+  await fileStore.move(path, fileUri);
+  return { id, fileUri, ...fileSummary, createdAt: clock.now() };
+}
+
+/**
+ * Moves a memo, or a JPEG copy of a photo, into the media directory. The photo's original stays at `capture.path` for
+ * the caller to delete. After a failure, the file at `capture.path` is the only one.
+ */
+export async function storeAttachment(context: StoreContext, capture: Capture): Promise<Attachment> {
+  if (capture.type === "audio") {
+    const file = await moveToMediaDirectory(context, capture.path);
+    return { ...file, type: "audio", durationS: capture.durationS, width: null, height: null };
+  }
+  const { path, width, height } = await context.photoPicker.encodeJpeg(capture.path);
+  try {
+    return { ...(await moveToMediaDirectory(context, path)), type: "photo", durationS: null, width, height };
+  } catch (error) {
+    await deleteFiles(context.fileStore, [path]);
+    throw error;
+  }
 }

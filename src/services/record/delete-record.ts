@@ -1,3 +1,4 @@
+import { listDraftPaths } from "@/data/entities/draft";
 import type { MediaOwner } from "@/data/entities/media";
 import { deleteDraft, getDraft } from "@/database/repositories/draft-repository";
 import { deleteMedia, deleteMediaOwner } from "@/database/repositories/media-repository";
@@ -8,11 +9,11 @@ import type { StorageContext } from "../storage-context";
 /** Deletes a log or zone with its media and its draft, and then their files. */
 export async function deleteRecord({ database, fileStore }: StorageContext, owner: MediaOwner): Promise<void> {
   const fileUris = await database.transaction().execute(async (transaction) => {
-    const draftAttachments = (await getDraft(transaction, owner.ownerId))?.attachments ?? [];
+    const draft = await getDraft(transaction, owner.ownerId);
     const mediaFileUris = await deleteMedia(transaction, owner);
     await deleteDraft(transaction, owner.ownerId);
     await deleteMediaOwner(transaction, owner);
-    return [...mediaFileUris, ...draftAttachments.map(({ fileUri }) => fileUri)];
+    return [...mediaFileUris, ...(draft ? listDraftPaths(draft) : [])];
   });
   await deleteFiles(fileStore, fileUris);
 }

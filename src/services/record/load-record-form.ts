@@ -1,4 +1,5 @@
-import type { Draft, RecordTarget } from "@/data/entities/draft";
+import type { Capture } from "@/data/entities/capture";
+import { listDraftPaths, type Draft, type RecordTarget } from "@/data/entities/draft";
 import type { Attachment } from "@/data/entities/media";
 import type { FileStore } from "@/data/services/file-store";
 import { getDraft } from "@/database/repositories/draft-repository";
@@ -13,6 +14,7 @@ export interface RecordFormContent<Fields> {
   target: RecordTarget;
   fields: Fields;
   attachments: readonly Attachment[];
+  captures: readonly Capture[];
   storedAttachmentIds: readonly string[];
   /** No record is stored under `target.recordId` yet. */
   isNew: boolean;
@@ -20,14 +22,14 @@ export interface RecordFormContent<Fields> {
   isRestored: boolean;
 }
 
-/** A draft still lists a removed attachment, whose file is gone, when the disk was full at its last write. */
-async function listDraftAttachments(fileStore: FileStore, draft: Draft, storedIds: readonly string[]) {
-  const attachments: Attachment[] = [];
-  for (const attachment of draft.attachments) {
-    if (storedIds.includes(attachment.id) || (await fileStore.getInfo(attachment.fileUri)))
-      attachments.push(attachment);
-  }
-  return attachments;
+/** A draft still lists a removed photo or memo, whose file is gone, when the disk was full at its last write. */
+async function omitDeletedFiles(fileStore: FileStore, draft: Draft, storedIds: readonly string[]) {
+  const files = await Promise.all(listDraftPaths(draft).map((path) => fileStore.getInfo(path)));
+  const existingPaths = new Set(files.map((file) => file?.path));
+  return {
+    attachments: draft.attachments.filter(({ id, fileUri }) => storedIds.includes(id) || existingPaths.has(fileUri)),
+    captures: draft.captures.filter(({ path }) => existingPaths.has(path)),
+  };
 }
 
 /** Loads the draft of `target`, or else its stored record, or else the fields of a new record. */
@@ -43,6 +45,7 @@ export async function loadRecordForm<Fields, Input>(
     target: { recordId, expeditionId },
     fields: storedFields ?? createFields(),
     attachments: media,
+    captures: [],
     storedAttachmentIds: media.map(({ id }) => id),
     isNew: storedFields === null,
     isRestored: false,
@@ -55,7 +58,7 @@ export async function loadRecordForm<Fields, Input>(
   return {
     ...storedContent,
     fields: draftFields.data ?? storedContent.fields,
-    attachments: await listDraftAttachments(fileStore, draft, storedContent.storedAttachmentIds),
+    ...(await omitDeletedFiles(fileStore, draft, storedContent.storedAttachmentIds)),
     isRestored: true,
   };
 }

@@ -28,6 +28,7 @@ export class RecordEditor<Fields, Input> {
     });
     this.attachments = new AttachmentEditor(context, {
       attachments: content.attachments,
+      captures: content.captures,
       storedIds: content.storedAttachmentIds,
       waitForDraft: () => this.syncDraft(),
       isEditable: () => this.isOpen,
@@ -77,11 +78,13 @@ export class RecordEditor<Fields, Input> {
   private createDraft(): Draft | null {
     const hasChanges = this.content.isRestored || this.areFieldsChanged || this.attachments.hasChanges();
     if (!hasChanges || this.status === "closed") return null;
+    const { attachments, captures } = this.attachments.state.get();
     return {
       ...this.content.target,
       recordType: this.definition.recordType,
       fields: this.fields,
-      attachments: this.attachments.state.get().attachments,
+      attachments,
+      captures,
       updatedAt: this.context.clock.now(),
     };
   }

@@ -17,7 +17,7 @@ it("stores the size and CRC-32 of a file that spans several chunks", async () =>
   const bytes = Uint8Array.from({ length: 200_001 }, (_, index) => index % 251);
   device.fileStore.writeFile("tmp/photo.jpg", bytes);
 
-  const attachment = await storeAttachment(runtime, { type: "photo", path: "tmp/photo.jpg", width: 4, height: 3 });
+  const attachment = await storeAttachment(runtime, { type: "photo", path: "tmp/photo.jpg" });
 
   expect(attachment).toMatchObject({ fileUri: `media/${attachment.id}.jpg`, byteSize: 200_001, crc32: crc32(bytes) });
 });
@@ -108,6 +108,24 @@ it("deletes a photo that could not be stored when the user leaves it out", async
   await attachments.discardCaptures();
 
   expect(await listMediaPaths(runtime)).toEqual([]);
+});
+
+it("keeps a photo that could not be encoded, and attaches it at the next save", async () => {
+  const { device, runtime, attachments, save } = await openForm();
+  jest.spyOn(device.photoPicker, "encodeJpeg").mockRejectedValueOnce(new Error("ENOSPC"));
+  await attachments.addPhotos("camera");
+
+  await save();
+
+  expect(await listRows(runtime, "media")).toHaveLength(1);
+});
+
+it("deletes the original of an attached photo", async () => {
+  const { runtime, attachments, getAttachment } = await openForm();
+
+  await attachments.addPhotos("camera");
+
+  expect(await listMediaPaths(runtime)).toEqual([getAttachment(0).fileUri]);
 });
 
 it("reports a recorder that cannot start", async () => {

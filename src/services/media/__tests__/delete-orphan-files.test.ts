@@ -2,10 +2,19 @@ import { utimesSync } from "node:fs";
 
 import { buildLog, EXPEDITION_ID } from "@test/builders";
 import { listMediaPaths, openLogEditor } from "@test/log-editor";
-import { buildMediaFile, createSeededDevice } from "@test/seed";
+import { buildMediaFile, createSeededDevice, type SeedData } from "@test/seed";
 import type { TestDevice } from "@test/test-device";
 
 import { deleteOrphanFiles } from "../delete-orphan-files";
+
+const DATABASE_AGE_MS = 3_600_000;
+
+async function createDevice(data?: SeedData) {
+  const seededDevice = await createSeededDevice(data);
+  // The database takes its creation time from the system clock, not from the fake one.
+  seededDevice.device.clock.time = Date.now() + DATABASE_AGE_MS;
+  return seededDevice;
+}
 
 function setFileAge(device: TestDevice, path: string, ageMs: number) {
   const modifiedAt = new Date(device.clock.now() - ageMs);
@@ -22,7 +31,7 @@ async function cleanUpAfterRelaunch(device: TestDevice) {
 }
 
 it.each(["media/orphan.jpg", "tmp/orphan.m4a", "tmp/nested/orphan.zip"])("deletes %s", async (path) => {
-  const { device } = await createSeededDevice();
+  const { device } = await createDevice();
   writeFile(device, path);
 
   await cleanUpAfterRelaunch(device);
@@ -31,7 +40,7 @@ it.each(["media/orphan.jpg", "tmp/orphan.m4a", "tmp/nested/orphan.zip"])("delete
 });
 
 it.each(["maps/valley.mbtiles", "exports/survey.zip", "notes.txt"])("keeps %s", async (path) => {
-  const { device } = await createSeededDevice();
+  const { device } = await createDevice();
   writeFile(device, path);
 
   await cleanUpAfterRelaunch(device);
@@ -42,7 +51,7 @@ it.each(["maps/valley.mbtiles", "exports/survey.zip", "notes.txt"])("keeps %s", 
 it("keeps a file that a media row references", async () => {
   const log = buildLog();
   const photo = buildMediaFile({ ownerType: "log", ownerId: log.id });
-  const { device } = await createSeededDevice({ logs: [log], mediaFiles: [photo] });
+  const { device } = await createDevice({ logs: [log], mediaFiles: [photo] });
   setFileAge(device, photo.media.fileUri, 60_000);
 
   await cleanUpAfterRelaunch(device);
@@ -51,7 +60,7 @@ it("keeps a file that a media row references", async () => {
 });
 
 it("keeps a file that a draft references", async () => {
-  const { device, runtime } = await createSeededDevice();
+  const { device, runtime } = await createDevice();
   const { attachments, typeNotes, getAttachment } = await openLogEditor(runtime);
   await attachments.addPhotos("camera");
   await typeNotes("Tracks");
@@ -63,7 +72,7 @@ it("keeps a file that a draft references", async () => {
 });
 
 it("keeps a file that this process created", async () => {
-  const { device } = await createSeededDevice();
+  const { device } = await createDevice();
   writeFile(device, "tmp/new.jpg", -1000);
 
   await cleanUpAfterRelaunch(device);
@@ -71,17 +80,30 @@ it("keeps a file that this process created", async () => {
   expect(await listMediaPaths(device)).toEqual(["tmp/new.jpg"]);
 });
 
-it("deletes nothing when the database is new", async () => {
-  const { device, runtime } = await createSeededDevice();
-  writeFile(device, "media/orphan.jpg");
+it("keeps a file that is older than the database at a later launch", async () => {
+  const { device } = await createDevice();
+  writeFile(device, "media/orphan.jpg", 2 * DATABASE_AGE_MS);
 
-  await deleteOrphanFiles(runtime);
+  await cleanUpAfterRelaunch(device);
 
   expect(await listMediaPaths(device)).toEqual(["media/orphan.jpg"]);
 });
 
+it("keeps a photo that a draft has not attached yet", async () => {
+  const { device, runtime } = await createDevice();
+  const { attachments } = await openLogEditor(runtime);
+  jest.spyOn(device.photoPicker, "encodeJpeg").mockRejectedValue(new Error("ENOSPC"));
+  await attachments.addPhotos("camera");
+  const [path = ""] = await listMediaPaths(device);
+  setFileAge(device, path, 60_000);
+
+  await cleanUpAfterRelaunch(device);
+
+  expect(await listMediaPaths(device)).toEqual([path]);
+});
+
 it("deletes nothing when a draft is unreadable", async () => {
-  const { device, runtime } = await createSeededDevice();
+  const { device, runtime } = await createDevice();
   writeFile(device, "media/orphan.jpg");
   await runtime.database
     .insertInto("draft")
