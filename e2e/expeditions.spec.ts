@@ -1,3 +1,5 @@
+import { doubleTap } from "./double-tap";
+import { pickDay } from "./expedition-actions";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance check 1: a new expedition is listed as active, with 0 logs and 0.00 km", async ({ page, preview }) => {
@@ -37,4 +39,26 @@ test("an expedition is still there after a restart", async ({ page, preview }) =
   await preview.relaunch();
 
   await expect(page.getByRole("button", { name: /^River Survey/ })).toBeVisible();
+});
+
+test("a double tap on the menu's Delete does not confirm the dialog", async ({ page, preview }) => {
+  await preview.open({ dataset: "demo" });
+  await preview.pressButton("More for River Survey");
+
+  await doubleTap(page.getByRole("button", { name: "Delete" }));
+
+  await preview.pressButton("Cancel");
+  await expect(page.getByRole("button", { name: /^River Survey/ })).toBeVisible();
+});
+
+test("an end date before the start date is refused", async ({ page, preview }) => {
+  await preview.open();
+  await preview.pressButton("Create an expedition");
+  await preview.fillField("Name", "River Survey");
+  await pickDay(page, "Start date", 20);
+  await pickDay(page, "End date", 19);
+
+  await preview.pressButton("Save");
+
+  await expect(page.getByText("The end date can't be before the start date")).toBeVisible();
 });

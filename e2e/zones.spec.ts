@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { doubleTap } from "./double-tap";
 import { createExpedition, openLogForm } from "./log-actions";
-import { dragOnMap, getCenter, getMarker, getMetresPerPixel } from "./map-actions";
+import { dragOnMap, getCenter, getMarker, getMetresPerPixel, waitForStillMap } from "./map-actions";
 import { expect, test } from "./support/fixtures";
 import { openDrawMode, openZoneList, SQUARE_CORNERS, tapVertices } from "./zone-actions";
 
@@ -60,6 +61,27 @@ test("acceptance check 7: the Zone form shows about 1.0 ha for a 100 m square", 
 
   await expect(page.getByRole("heading", { name: "New zone" })).toBeVisible();
   expect(await readAreaHa(page)).toBeCloseTo(1, 1);
+});
+
+test("a double tap on Finish does not press Save", async ({ page, preview }) => {
+  await openDrawMode(page, preview);
+  await tapVertices(page, SQUARE_CORNERS);
+
+  await doubleTap(page.getByRole("button", { name: "Finish" }));
+
+  await page.getByRole("radio", { name: "Wetland" }).click();
+  expect(await preview.queryDatabase("SELECT id FROM zone")).toEqual([]);
+});
+
+test("a double tap on Edit shape adds no vertex", async ({ page, preview }) => {
+  await openDrawMode(page, preview);
+  await tapVertices(page, SQUARE_CORNERS);
+  await preview.pressButton("Finish");
+
+  await doubleTap(page.getByRole("button", { name: "Edit shape" }));
+
+  await waitForStillMap(page);
+  await expect(page.getByText("4 points")).toBeVisible();
 });
 
 test("dragging a vertex changes the area", async ({ page, preview }) => {

@@ -21,6 +21,8 @@ export function ConfirmationHost() {
 
   return (
     <Sheet
+      // A question that follows another needs a double-tap guard of its own.
+      key={title}
       title={title}
       onDismiss={() => submitAnswer(false)}
       actions={

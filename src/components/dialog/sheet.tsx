@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
 
+import { DoubleTapGuard } from "../control/double-tap-guard";
 import { Text } from "../display/text";
 
 const ENTER_DURATION_MS = 160;
@@ -78,6 +79,7 @@ export function Sheet({ title, onDismiss, actions, hasOwnScrolling, children }: 
           {actions !== undefined && <View style={[styles.inset, styles.actions]}>{actions}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

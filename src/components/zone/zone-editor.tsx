@@ -2,6 +2,7 @@ import { useZoneForm } from "@/hooks/zone/use-zone-form";
 import type { RecordFormContent } from "@/services/record/load-record-form";
 import type { ZoneFields } from "@/services/zone/zone-fields";
 
+import { DoubleTapGuard } from "../control/double-tap-guard";
 import { DrawMode } from "./draw-mode";
 import { ZoneFieldsForm } from "./zone-fields-form";
 
@@ -12,6 +13,16 @@ interface Props {
 /** Holds one form state for both modes, so the typed fields outlast a change of the shape. */
 export function ZoneEditor({ content }: Props) {
   const zoneForm = useZoneForm(content);
-  if (zoneForm.drawnShape) return <DrawMode target={content.target} shape={zoneForm.drawnShape} zoneForm={zoneForm} />;
-  return <ZoneFieldsForm content={content} zoneForm={zoneForm} />;
+  const { drawnShape, hasFinishedShape } = zoneForm;
+  return (
+    <>
+      {drawnShape ? (
+        <DrawMode target={content.target} shape={drawnShape} zoneForm={zoneForm} />
+      ) : (
+        <ZoneFieldsForm content={content} zoneForm={zoneForm} />
+      )}
+      {/* Save appears where Finish was, and the map where "Edit shape" was. */}
+      {hasFinishedShape && <DoubleTapGuard key={drawnShape ? "drawMode" : "form"} />}
+    </>
+  );
 }
