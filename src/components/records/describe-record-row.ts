@@ -2,7 +2,7 @@ import { LOG_CATEGORY_STYLES, TRAIL_STYLE, ZONE_KIND_STYLES, type RecordStyle } 
 import type { Units } from "@/data/entities/settings";
 import type { RecordRow } from "@/data/record-list";
 import { i18n } from "@/i18n";
-import { formatQuantity, getArea, getLength, getTrailDistance } from "@/utils/format/measurements";
+import { formatQuantity, getTrailDistance, getZoneSize } from "@/utils/format/measurements";
 
 interface RowDescription {
   recordStyle: RecordStyle;
@@ -26,13 +26,11 @@ export function describeRecordRow(row: RecordRow, units: Units): RowDescription 
   switch (row.recordType) {
     case "log":
       return describeLog(row);
-    case "zone": {
-      const size = row.areaHa === null ? getLength(row.lengthM ?? 0, units) : getArea(row.areaHa, units);
+    case "zone":
       return {
         recordStyle: { icon: ZONE_KIND_STYLES[row.kind].icon, colour: row.colour },
-        detail: `${i18n.t(`common.zoneKind.${row.kind}`)} · ${formatQuantity(size)}`,
+        detail: `${i18n.t(`common.zoneKind.${row.kind}`)} · ${formatQuantity(getZoneSize(row, units))}`,
       };
-    }
     case "trail":
       // An open trail's distance changes with each fix, which this list does not follow; the recording bar shows it.
       return {

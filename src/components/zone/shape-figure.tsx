@@ -1,20 +1,21 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import type { ZoneShape } from "@/data/entities/zone";
 import { useSettings } from "@/hooks/use-settings";
-import { getArea, getLength } from "@/utils/format/measurements";
+import { getZoneSize } from "@/utils/format/measurements";
 import { measureShape } from "@/utils/geo/zone-shape";
 
 import { Figure } from "../display/figure";
 
 interface Props {
   shape: ZoneShape;
-  size?: "large" | "medium";
 }
 
-/** The area of a polygon or the length of a line. */
-export function ShapeFigure({ shape, size }: Props) {
+/** The area or length of a shape that is being edited. */
+export function ShapeFigure({ shape }: Props) {
   const { units } = useSettings();
-  const { areaHa, lengthM } = useMemo(() => measureShape(shape), [shape]);
-  return <Figure size={size} quantity={areaHa === null ? getLength(lengthM ?? 0, units) : getArea(areaHa, units)} />;
+  // The area of thousands of vertices is slow to compute, so the map draws a change first.
+  const deferredShape = useDeferredValue(shape);
+  const measurements = useMemo(() => measureShape(deferredShape), [deferredShape]);
+  return <Figure quantity={getZoneSize(measurements, units)} />;
 }

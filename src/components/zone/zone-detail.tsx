@@ -8,12 +8,13 @@ import type { Zone } from "@/data/entities/zone";
 import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
 import { formatDateTime } from "@/utils/format/dates";
-import { formatQuantity, getLength } from "@/utils/format/measurements";
+import { formatQuantity, getLength, getZoneSize } from "@/utils/format/measurements";
 import { formatMoment } from "@/utils/format/moments";
 import { getMeanPosition } from "@/utils/geo/mean-position";
 import { getPerimeterM } from "@/utils/geo/zone-shape";
 
 import { FieldGrid } from "../display/field-grid";
+import { Figure } from "../display/figure";
 import { RecordIcon } from "../display/record-icon";
 import { Text } from "../display/text";
 import { GoToButton } from "../go-to/go-to-button";
@@ -21,7 +22,6 @@ import { Panel } from "../layout/panel";
 import { MiniMap } from "../map/mini-map";
 import { PositionRow } from "../position/position-row";
 import { MAX_HEADER_TITLE_LENGTH, RecordDetail } from "../record/record-detail";
-import { ShapeFigure } from "./shape-figure";
 
 const MAP_HEIGHT = 240;
 
@@ -54,7 +54,7 @@ export function ZoneDetail({ zone }: Props) {
             <Text variant="labelSmall" tone="muted">
               {t(`zone.size.${geometryType}`)}
             </Text>
-            <ShapeFigure shape={zone} size="large" />
+            <Figure quantity={getZoneSize(zone, units)} size="large" />
           </View>
           <RecordIcon recordStyle={{ icon: ZONE_KIND_STYLES[kind].icon, colour }} size={48} />
         </View>

@@ -1,4 +1,5 @@
 import type { Units } from "@/data/entities/settings";
+import type { Zone } from "@/data/entities/zone";
 
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_MILE = 1609.344;
@@ -41,6 +42,11 @@ export function getArea(areaHa: number, units: Units): Quantity {
   const area = units === "metric" ? areaHa : areaHa / HECTARES_PER_ACRE;
   const decimalCount = area > 0 && area < 0.1 ? 4 : area < 100 ? 2 : 0;
   return { value: area.toFixed(decimalCount), unit: units === "metric" ? "ha" : "ac" };
+}
+
+/** The area of a polygon or the length of a line. */
+export function getZoneSize({ areaHa, lengthM }: Pick<Zone, "areaHa" | "lengthM">, units: Units): Quantity {
+  return areaHa === null ? getLength(lengthM ?? 0, units) : getArea(areaHa, units);
 }
 
 export function formatByteSize(byteCount: number): string {
