@@ -3,10 +3,10 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import type { Position } from "@/data/geo";
 import { useCurrentPosition } from "@/hooks/location/use-current-position";
+import { useLocationAccess } from "@/hooks/location/use-location-access";
 import { useRuntime } from "@/hooks/use-runtime";
-import { useAccessRemedy } from "@/hooks/zone/use-access-remedy";
 import type { FixRefusal } from "@/hooks/zone/use-shape-drawing";
-import { findSignalProblem } from "@/services/recording/location-problem";
+import { diagnoseAccess, findSignalProblem } from "@/services/recording/location-problem";
 
 import { Button } from "../control/button";
 
@@ -20,11 +20,11 @@ interface Props {
 export function HereButton({ onPosition, onRefuse, style }: Props) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
-  const accessRemedy = useAccessRemedy();
+  const access = useLocationAccess();
   const fix = useCurrentPosition();
 
   function submitPosition() {
-    if (accessRemedy) return onRefuse("noLocationAccess");
+    if (access && diagnoseAccess(access)) return onRefuse("noLocationAccess");
     const signalProblem = findSignalProblem(fix, clock.now());
     if (!fix || signalProblem) return onRefuse(signalProblem === "weak" ? "weakFix" : "noFreshFix");
     onPosition(fix);

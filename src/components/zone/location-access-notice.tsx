@@ -1,15 +1,17 @@
 import { useTranslation } from "react-i18next";
 
+import { useLocationAccess } from "@/hooks/location/use-location-access";
 import { useLocationRequests } from "@/hooks/location/use-location-requests";
-import { useAccessRemedy } from "@/hooks/zone/use-access-remedy";
+import { diagnoseAccess } from "@/services/recording/location-problem";
 
 import { Notice } from "../status/notice";
 
 /** Explains why "Here" has no position. Renders nothing once the access is granted. */
 export function LocationAccessNotice() {
   const { t } = useTranslation();
-  const remedy = useAccessRemedy();
+  const access = useLocationAccess();
   const requests = useLocationRequests();
+  const remedy = access && diagnoseAccess(access)?.remedy;
   if (!remedy) return null;
   return (
     <Notice
