@@ -7,6 +7,8 @@ import { Button } from "../control/button";
 import { EmptyState } from "./empty-state";
 
 interface Props {
+  /** A button that leaves the screen, since an error can recur on every retry. */
+  exitButton?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
         message={i18n.t("common.crash.message")}
       >
         <Button label={i18n.t("common.retry")} onPress={() => this.setState({ hasError: false })} />
+        {this.props.exitButton}
       </EmptyState>
     );
   }
