@@ -7,7 +7,7 @@ import type { Expedition } from "@/data/entities/expedition";
 import { EMPTY_FILTER, type RecordFilter, type RecordSortOrder } from "@/data/record-list";
 import type { RecordType } from "@/data/record-selection";
 import { useExpeditionOverview } from "@/hooks/expedition/use-expedition-overview";
-import { usePositionSnapshot } from "@/hooks/location/use-position-snapshot";
+import { useListOrigin } from "@/hooks/records/use-list-origin";
 import { useRecordPages } from "@/hooks/records/use-record-pages";
 import { useRecordSelection } from "@/hooks/records/use-record-selection";
 import { useOpenRecord } from "@/hooks/use-open-record";
@@ -31,7 +31,7 @@ interface Props {
 export function RecordsBrowser({ expedition }: Props) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const userPosition = usePositionSnapshot();
+  const userPosition = useListOrigin();
   const { data: overview } = useExpeditionOverview(expedition.id);
   const selection = useRecordSelection(expedition.id);
   const [recordType, setRecordType] = useState<RecordType>("log");

@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Coordinate } from "@/data/geo";
 import { toCoordinate } from "@/utils/geo/distance";
+import { pressAndroidBackButton, simulateAndroid } from "@test/android-back-button";
 import { buildZone, offsetPosition, ORIGIN } from "@test/builders";
 import { chooseOption, emitFix } from "@test/log-actions";
 import { dragVertex, getMapOverlays, pressMap, waitForMap } from "@test/map-actions";
@@ -13,18 +13,6 @@ const BOW_TIE_CORNERS = [ORIGIN, offsetPosition(100, 100), offsetPosition(0, 100
 
 /** Makes the 100 m square a pentagon of 1.25 ha. */
 const FIFTH_CORNER = offsetPosition(50, -50);
-
-const addBackListener = jest.spyOn(BackHandler, "addEventListener");
-
-const DEFAULT_OS = Platform.OS;
-
-afterEach(() => jest.replaceProperty(Platform, "OS", DEFAULT_OS));
-
-/** Calls the most recently added listener, as Android does first. */
-async function pressAndroidBackButton() {
-  const listener = addBackListener.mock.lastCall?.[1] as () => boolean;
-  await act(() => Promise.resolve(listener()));
-}
 
 describe("drawing", () => {
   it("adds a vertex for each tap", async () => {
@@ -250,7 +238,7 @@ describe("Edit shape", () => {
   });
 
   it("returns to the form on Android's back button", async () => {
-    jest.replaceProperty(Platform, "OS", "android");
+    simulateAndroid();
     await editShapeOfNamedZone();
 
     await pressAndroidBackButton();
