@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
@@ -16,6 +17,8 @@ interface Props {
 export function ProgressPanel({ title, caption, fraction, onCancel }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // Long work yields with timers, which the system stops when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percentage = Math.round(Math.min(1, fraction) * 100);
   return (
     <Panel title={title} caption={caption}>
