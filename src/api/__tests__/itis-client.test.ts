@@ -80,7 +80,9 @@ describe("searchSpecies", () => {
   });
 
   it.each([
-    ["the common name that matches the query", "grizzly", "Grizzly Bear"],
+    ["the common name that equals the query", "brown bear", "Brown Bear"],
+    ["a common name in another language when it equals the query", "oso pardo", "Oso pardo"],
+    ["the common name that contains the query", "grizzly", "Grizzly Bear"],
     ["a common name in title case when none matches the query", "Ursus", "Brown Bear"],
   ])("selects %s", async (_description, query, commonName) => {
     const term = buildTerm("Ursus arctos", ["Oso pardo", "Brown Bear", "Grizzly Bear"]);
