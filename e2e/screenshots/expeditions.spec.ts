@@ -1,16 +1,20 @@
+import { pickDay } from "../expedition-actions";
 import { test } from "../support/fixtures";
 
 const RIVER_SURVEY_CARD = /^River Survey/;
 
-test("first launch", async ({ preview, takeScreenshot }) => {
+test("first launch", async ({ page, preview, takeScreenshot }) => {
   await preview.open({ dataset: "empty" });
   await takeScreenshot("expeditions-empty");
   await preview.openTab("Records");
   await takeScreenshot("no-active-expedition");
   await preview.pressButton("Go to Expeditions");
   await preview.pressButton("Create an expedition");
+  await pickDay(page, "Start date", 20);
+  await pickDay(page, "End date", 19);
   await preview.pressButton("Save");
   await takeScreenshot("expedition-form-invalid");
+  await preview.pressButton("Clear End date");
   await preview.fillField("Name", "River Survey");
   await preview.pressButton(/^End date/);
   await takeScreenshot("expedition-form-date-picker");
@@ -23,9 +27,15 @@ test("first launch", async ({ preview, takeScreenshot }) => {
   await preview.pressButton("Keep editing");
   await preview.setOptions({ storage: "normal" });
   await preview.pressButton("Save");
+  await page.getByText("Ready for the field").waitFor();
   await takeScreenshot("summary-empty");
   await preview.openTab("Records");
   await takeScreenshot("records-empty");
+  await preview.openTab("Expeditions");
+  await preview.pressButton("Back");
+  await preview.pressButton("More for River Survey");
+  await preview.pressButton("Archive");
+  await takeScreenshot("expeditions-all-archived");
 });
 
 test("expedition list", async ({ preview, takeScreenshot }) => {
@@ -46,6 +56,7 @@ test("expedition list", async ({ preview, takeScreenshot }) => {
 test("summary", async ({ page, preview, takeScreenshot }) => {
   await preview.open();
   await preview.pressButton(RIVER_SURVEY_CARD);
+  await page.getByText("Trail distance").waitFor();
   await takeScreenshot("summary");
   await page.getByText("Zones by kind").scrollIntoViewIfNeeded();
   await takeScreenshot("summary-middle");
@@ -88,4 +99,8 @@ test("records", async ({ page, preview, takeScreenshot }) => {
   await takeScreenshot("records-trails");
   await preview.fillField("Search", "lynx");
   await takeScreenshot("records-no-match");
+  await preview.queryDatabase("ALTER TABLE trail RENAME TO renamedTrail");
+  await preview.pressButton("Clear filters");
+  await page.getByText("Couldn't load this").waitFor();
+  await takeScreenshot("records-load-failed");
 });

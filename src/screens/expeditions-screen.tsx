@@ -27,6 +27,15 @@ export function ExpeditionsScreen() {
   );
   const openForm = () => navigation.navigate("ExpeditionForm", { expeditionId: null });
   const openImport = () => navigation.navigate("Import");
+  const archiveLink =
+    archivedCount > 0 ? (
+      <LinkRow
+        icon="archive-outline"
+        label={t("expedition.archive.title")}
+        value={String(archivedCount)}
+        onPress={() => navigation.navigate("ArchivedExpeditions")}
+      />
+    ) : null;
 
   return (
     <Screen
@@ -44,33 +53,21 @@ export function ExpeditionsScreen() {
       }
     >
       <QueryContent query={query}>
-        {(allExpeditions) =>
-          allExpeditions.length === 0 ? (
-            <EmptyState
-              icon="compass"
-              title={t("expedition.list.emptyTitle")}
-              message={t("expedition.list.emptyMessage")}
-            >
-              <Button icon="plus" label={t("expedition.list.create")} onPress={openForm} />
-              <Button variant="text" label={t("expedition.list.restoreBackup")} onPress={openImport} />
-            </EmptyState>
-          ) : (
+        {() =>
+          expeditions.length > 0 ? (
             <>
-              <ExpeditionList
-                expeditions={expeditions}
-                footer={
-                  archivedCount > 0 ? (
-                    <LinkRow
-                      icon="archive-outline"
-                      label={t("expedition.archive.title")}
-                      value={String(archivedCount)}
-                      onPress={() => navigation.navigate("ArchivedExpeditions")}
-                    />
-                  ) : null
-                }
-              />
+              <ExpeditionList expeditions={expeditions} footer={archiveLink} />
               <Button icon="plus" label={t("expedition.list.new")} onPress={openForm} style={styles.newButton} />
             </>
+          ) : (
+            <EmptyState
+              icon="compass"
+              title={t(archiveLink ? "expedition.list.allArchivedTitle" : "expedition.list.emptyTitle")}
+              message={t(archiveLink ? "expedition.list.allArchivedMessage" : "expedition.list.emptyMessage")}
+            >
+              <Button icon="plus" label={t("expedition.list.create")} onPress={openForm} />
+              {archiveLink ?? <Button variant="text" label={t("expedition.list.restoreBackup")} onPress={openImport} />}
+            </EmptyState>
           )
         }
       </QueryContent>

@@ -31,7 +31,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: dark ? colors.background : colors.surface }]}
           >
-            <Text variant="labelLarge" tone={isSelected ? "default" : "muted"} style={styles.label}>
+            <Text
+              variant="labelLarge"
+              tone={isSelected ? "default" : "muted"}
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

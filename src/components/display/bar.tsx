@@ -19,6 +19,6 @@ export function Bar({ value, maxValue, colour }: Props) {
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1 },
+  track: { flex: 1, minWidth: BAR_HEIGHT },
   bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
 });

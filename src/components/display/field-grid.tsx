@@ -1,8 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 
 import { Text } from "./text";
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 export interface DisplayedField {
   label: string;
@@ -16,14 +18,15 @@ interface Props {
   fields: readonly DisplayedField[];
 }
 
-/** Read-only values under small labels, two to a row. */
+/** Read-only values under small labels, two to a row unless the text is large. */
 export function FieldGrid({ fields }: Props) {
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <View style={styles.grid}>
       {fields
         .filter(({ value }) => value)
         .map(({ label, value, isItalic, isFullWidth }) => (
-          <View key={label} style={isFullWidth ? styles.fullWidthField : styles.halfWidthField}>
+          <View key={label} style={isFullWidth || isSingleColumn ? styles.fullWidthField : styles.halfWidthField}>
             <Text variant="labelSmall" tone="muted">
               {label}
             </Text>

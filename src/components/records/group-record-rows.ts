@@ -5,7 +5,8 @@ export type RecordListItem =
   | {
       type: "header";
       key: string;
-      /** Null above a list that is sorted by distance. */ localDay: string | null;
+      /** Null above a list that is sorted by distance. */
+      localDay: string | null;
       recordCount: number;
     }
   | { type: "row"; key: string; row: RecordRow; isFirst: boolean; isLast: boolean };

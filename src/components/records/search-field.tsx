@@ -31,6 +31,8 @@ export function SearchField({ value, placeholder, onChange }: Props) {
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? "dark" : "light"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -6,8 +6,8 @@ import type { IconName } from "@/constants/record-styles";
 
 import { RecordIcon } from "../display/record-icon";
 
-const WIDTH = 220;
-const HEIGHT = 150;
+const ILLUSTRATION_WIDTH = 220;
+export const ILLUSTRATION_HEIGHT = 150;
 const CONTOUR_PATH =
   "M-92 -6C-98 -40 -62 -62 -28 -58C0 -55 14 -72 48 -64C84 -55 104 -24 94 6C86 32 66 34 50 50C30 70 -8 68 -36 56C-62 46 -87 26 -92 -6Z";
 const INNER_CONTOUR_SCALES = [0.82, 0.64, 0.46];
@@ -23,9 +23,9 @@ export function ContourIllustration({ icon, discColour }: Props) {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg
-        width={WIDTH}
-        height={HEIGHT}
-        viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
+        width={ILLUSTRATION_WIDTH}
+        height={ILLUSTRATION_HEIGHT}
+        viewBox={`${-ILLUSTRATION_WIDTH / 2} ${-ILLUSTRATION_HEIGHT / 2} ${ILLUSTRATION_WIDTH} ${ILLUSTRATION_HEIGHT}`}
         style={StyleSheet.absoluteFill}
       >
         <Path d={CONTOUR_PATH} fill={colors.secondaryContainer} />
@@ -58,5 +58,5 @@ export function ContourIllustration({ icon, discColour }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: WIDTH, height: HEIGHT, alignItems: "center", justifyContent: "center" },
+  frame: { width: ILLUSTRATION_WIDTH, height: ILLUSTRATION_HEIGHT, alignItems: "center", justifyContent: "center" },
 });

@@ -47,6 +47,6 @@ export function SummaryActions({ expeditionId }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md },
-  button: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  button: { flexGrow: 1, minWidth: "45%" },
 });

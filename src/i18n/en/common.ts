@@ -26,7 +26,7 @@ export const common = {
   },
   noActiveExpedition: {
     title: "Choose or create an expedition",
-    message: "Trails, logs and zones belong to an expedition. Pick the one you are working on.",
+    message: "Trails, logs and zones belong to the expedition you are working on.",
     action: "Go to Expeditions",
   },
   crash: { title: "Something went wrong", message: "Everything you saved is still on this phone." },

@@ -17,6 +17,8 @@ export const expedition = {
     since: "From {{day}}",
     emptyTitle: "No expeditions yet",
     emptyMessage: "An expedition keeps the trails, logs and zones of one piece of fieldwork together.",
+    allArchivedTitle: "Everything is archived",
+    allArchivedMessage: "Start a new expedition, or restore one from the archive.",
     create: "Create an expedition",
     restoreBackup: "Import or restore",
   },

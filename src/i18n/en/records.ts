@@ -1,7 +1,7 @@
 export const records = {
   recordType: "Type of record",
   types: { log: "Logs", zone: "Zones", trail: "Trails" },
-  search: { log: "Search title, notes or species", zone: "Search name or notes", trail: "Search name or notes" },
+  search: { log: "Title, notes or species", zone: "Name or notes", trail: "Name or notes" },
   searchLabel: "Search",
   clearSearch: "Clear search",
   hasMedia: "Has media",

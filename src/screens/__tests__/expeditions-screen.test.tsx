@@ -1,15 +1,13 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getSettings } from "@/database/repositories/settings-repository";
 import { createId } from "@/utils/create-id";
-import { buildExpedition, buildLog, buildTrail, buildZone } from "@test/builders";
+import { buildExpedition, buildLog, buildTrail, buildZone, EXPEDITION_ID } from "@test/builders";
+import { chooseOption } from "@test/log-actions";
+import { listTrails } from "@test/recording-actions";
 import { fillField, openTab, pressButton, relaunchApp, renderApp, user } from "@test/render-app";
 
 const RIVER_SURVEY_CARD = /^River Survey/;
-
-async function chooseOption(name: string) {
-  await user.press(await screen.findByRole("radio", { name }));
-}
 
 describe("list", () => {
   it('shows "No expeditions yet" on a fresh install', async () => {
@@ -46,6 +44,21 @@ describe("list", () => {
     expect(screen.queryByRole("button", { name: RIVER_SURVEY_CARD })).not.toBeOnTheScreen();
   });
 
+  it("offers a new expedition when every expedition is archived", async () => {
+    await renderApp({ expeditions: [buildExpedition({ status: "archived" })] });
+
+    expect(await screen.findByText("Everything is archived")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Create an expedition" })).toBeOnTheScreen();
+  });
+
+  it("opens the menu on a long press", async () => {
+    await renderApp();
+
+    await user.longPress(await screen.findByRole("button", { name: RIVER_SURVEY_CARD }));
+
+    expect(screen.getByRole("button", { name: "Archive" })).toBeOnTheScreen();
+  });
+
   it("restores an archived expedition", async () => {
     await renderApp({ expeditions: [buildExpedition({ status: "archived" })] });
     await pressButton(/^Archived/);
@@ -75,6 +88,48 @@ describe("list", () => {
     expect(await runtime.database.selectFrom("expedition").select("lifecycle").execute()).toEqual([
       { lifecycle: "ready" },
     ]);
+  });
+});
+
+describe("an expedition that is recording", () => {
+  async function chooseMenuAction(actionName: string) {
+    const { runtime } = await renderApp();
+    await act(() => runtime.recorder.start(EXPEDITION_ID));
+    await pressButton("More for River Survey");
+    await pressButton(actionName);
+    return runtime;
+  }
+
+  it.each(["Archive", "Delete"])("asks to stop the trail first on %s", async (actionName) => {
+    await chooseMenuAction(actionName);
+
+    expect(await screen.findByText("Stop the current trail first?")).toBeOnTheScreen();
+  });
+
+  it.each(["Archive", "Delete"])("stays listed and recording when %s is cancelled", async (actionName) => {
+    const runtime = await chooseMenuAction(actionName);
+
+    await pressButton("Cancel");
+
+    expect(await listTrails(runtime)).toMatchObject([{ state: "recording" }]);
+    expect(screen.getByRole("button", { name: RIVER_SURVEY_CARD })).toBeOnTheScreen();
+  });
+
+  it("is archived with its trail stopped", async () => {
+    const runtime = await chooseMenuAction("Archive");
+
+    await pressButton("Stop trail");
+
+    expect(await screen.findByText("Archived “River Survey”")).toBeOnTheScreen();
+    expect(await listTrails(runtime)).toMatchObject([{ state: "stopped" }]);
+  });
+
+  it("is deleted only after a second confirmation", async () => {
+    await chooseMenuAction("Delete");
+
+    await pressButton("Stop trail");
+
+    expect(await screen.findByText("Delete “River Survey”?")).toBeOnTheScreen();
   });
 });
 
