@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { Database } from "../schema";
 
 const RECORD_BATCH_SIZE = 100;
-const POINT_BATCH_SIZE = 4000;
+const POINT_BATCH_SIZE = 2000;
 
 export async function listHiddenExpeditionIds(database: Database): Promise<string[]> {
   const rows = await database.selectFrom("expedition").select("id").where("lifecycle", "!=", "ready").execute();

@@ -5,7 +5,7 @@ import { executeSql } from "../execute-sql";
 import { insertRows } from "../insert-rows";
 import type { Database } from "../schema";
 
-const DELETION_BATCH_SIZE = 1000;
+const DELETION_BATCH_SIZE = 500;
 
 export interface JournalEntry {
   sortKey: number;
