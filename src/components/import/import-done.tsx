@@ -30,11 +30,11 @@ export function ImportDone({ prepared: { content, preview }, result, onOpenSumma
           title={t(content.type === "backup" ? "importing.done.restoreTitle" : "importing.done.importTitle")}
           message={expedition?.name ?? ""}
         />
+        <IssuePanels issues={result.damagedMedia} />
         <Panel>
           <ImportCountRow counts={result.counts} />
           <MiniMap {...preview.overlays} height={140} />
         </Panel>
-        <IssuePanels issues={result.damagedMedia} />
       </ScreenBody>
       <ImportFooter>
         <Button variant="text" label={t("importing.done.importAnother")} onPress={onChooseFile} />

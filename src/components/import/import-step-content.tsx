@@ -10,6 +10,7 @@ import { Button } from "../control/button";
 import { EmptyState } from "../status/empty-state";
 import { DateOrderQuestion } from "./date-order-question";
 import { ImportDone } from "./import-done";
+import { ImportFooter } from "./import-footer";
 import { ImportPreview } from "./import-preview";
 import { ImportProgress } from "./import-progress";
 import { ImportStart } from "./import-start";
@@ -33,9 +34,17 @@ export function ImportStepContent({ flow }: { flow: ReturnType<typeof useImport>
       return <DateOrderQuestion message={step.message} onChoose={(order) => chooseDateOrder(step.file, order)} />;
     case "refused":
       return (
-        <EmptyState icon="file-alert-outline" tone="error" title={t("importing.refused.title")} message={step.message}>
-          <Button label={t("importing.preview.chooseAnother")} onPress={chooseFile} />
-        </EmptyState>
+        <>
+          <EmptyState
+            icon="file-alert-outline"
+            tone="error"
+            title={t("importing.refused.title")}
+            message={step.message}
+          />
+          <ImportFooter>
+            <Button icon="folder-open-outline" label={t("importing.preview.chooseAnother")} onPress={chooseFile} />
+          </ImportFooter>
+        </>
       );
     case "preview":
       return (

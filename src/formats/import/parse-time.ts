@@ -116,7 +116,9 @@ export function parseZone(text: string): ParsedTime["zone"] {
   return parseTime(`2000-01-01 00:00:00 ${text}`)?.zone ?? null;
 }
 
-const ISO_UTC_PATTERN = /^\d{4}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
+// The pattern checks the ranges, because Date.parse on Hermes rolls month 13 or hour 25 over.
+const ISO_UTC_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
 
 /** The instant of a track point, which is in UTC unless it names a zone: null when blank, NaN when unreadable. */
 export function parsePointTime(text: string): number | null {

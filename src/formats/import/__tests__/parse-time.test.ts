@@ -41,6 +41,7 @@ it.each([
   ["2026-05-14T09:41:00Z", 1778751660000],
   [" 2026-05-14T11:41:00+02:00\n", 1778751660000],
   ["2026-02-30T09:41:00Z", NaN],
+  ["2000-00-00T00:00:00Z", NaN],
   ["", null],
 ])("reads the point time %j as %p", (text, expected) => {
   expect(parsePointTime(text)).toBe(expected);
