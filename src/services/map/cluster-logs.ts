@@ -6,9 +6,11 @@ import { getWorldSize, projectLatitude, projectLongitude, unwrapX, type Point } 
 import type { Viewport } from "./viewport";
 
 /** In points: logs closer than this share a marker. */
-export const CLUSTER_RADIUS = 40;
+export const CLUSTER_RADIUS = 32;
 
 const RADIUS_GROWTH = 1.3;
+/** About how many occupied cells a marker takes at `CLUSTER_RADIUS` in a crowded view. */
+const CELLS_PER_MARKER = 2;
 
 export interface IndexedLog extends Point {
   log: MapLog;
@@ -77,7 +79,9 @@ function mergeCells(cells: Cell[], zoom: number, radius: number): MapMarker[] {
 /** Returns at most `maxMarkerCount` markers, which together hold every log in `viewport`. */
 export function clusterLogs(logs: readonly IndexedLog[], viewport: Viewport, maxMarkerCount: number): MapMarker[] {
   const cells = groupIntoCells(logs, viewport);
-  for (let radius = CLUSTER_RADIUS; ; radius *= RADIUS_GROWTH) {
+  // A crowded view starts with a wider radius, which saves the passes that would give too many markers.
+  const crowding = Math.max(1, Math.sqrt(cells.length / (CELLS_PER_MARKER * maxMarkerCount)));
+  for (let radius = CLUSTER_RADIUS * crowding; ; radius *= RADIUS_GROWTH) {
     const markers = mergeCells(cells, viewport.zoom, radius);
     if (markers.length <= maxMarkerCount) return markers;
   }
