@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { Platform } from "react-native";
 import { Marker, Polygon, Polyline, type MapMarkerProps } from "react-native-maps";
 
 import { FILL_OPACITY, getMapColours, STROKE_WIDTHS } from "@/constants/map-style";
@@ -56,13 +57,16 @@ export const FilledRing = memo(function FilledRing({ coordinates, colour, width,
 type ImageMarkerProps = Omit<MapMarkerProps, "coordinate"> & { position: Position; image: number };
 
 /** On iOS, a tappable marker would take the tap and recentre the map. Android ignores `tappable`. */
-export function ImageMarker({ position, ...markerProps }: ImageMarkerProps) {
+export function ImageMarker({ position, image, ...markerProps }: ImageMarkerProps) {
+  // On iOS, `image` is drawn again in every frame, and crashes when its marker unmounts while it loads.
+  const imageProps = Platform.OS === "ios" ? { icon: image } : { image };
   return (
     <Marker
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
       tappable={false}
       tracksViewChanges={false}
+      {...imageProps}
       {...markerProps}
     />
   );

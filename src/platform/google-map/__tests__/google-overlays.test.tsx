@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { Circle, Marker, Polygon, Polyline } from "react-native-maps";
 
 import { LOG_CATEGORIES } from "@/data/entities/log";
@@ -16,6 +17,8 @@ const LOG_MARKER = { type: "log", id: "log", category: "water", position: ORIGIN
 function matchImage(name: string) {
   return { testUri: expect.stringContaining(`/markers/${name}.png`) };
 }
+
+afterEach(() => void jest.restoreAllMocks());
 
 describe("overlays", () => {
   it("draws a segment as a line above its casing, neither of them tappable", () => {
@@ -59,7 +62,7 @@ describe("overlays", () => {
     expect(listProps(Marker)).toEqual([
       {
         coordinate: { latitude: 46, longitude: 14 },
-        image: matchImage(`log-${category}`),
+        icon: matchImage(`log-${category}`),
         anchor: { x: 0.5, y: 0.5 },
         tracksViewChanges: false,
         tappable: false,
@@ -79,13 +82,21 @@ describe("overlays", () => {
 
     renderMap({}, { markers: [{ type: "cluster", id: "cluster", position: ORIGIN, logs }] });
 
-    expect(listProps(Marker)).toMatchObject([{ image: matchImage(`cluster-${imageCount}`) }]);
+    expect(listProps(Marker)).toMatchObject([{ icon: matchImage(`cluster-${imageCount}`) }]);
   });
 
   it("draws a ring under the selected log", () => {
     renderMap({ selectedId: "log" }, { markers: [LOG_MARKER] });
 
-    expect(listProps(Marker)).toMatchObject([{ image: matchImage("selection"), zIndex: 12 }, { zIndex: 13 }]);
+    expect(listProps(Marker)).toMatchObject([{ icon: matchImage("selection"), zIndex: 12 }, { zIndex: 13 }]);
+  });
+
+  it("passes a marker's picture as `image` on Android, which has no `icon`", () => {
+    jest.replaceProperty(Platform, "OS", "android");
+
+    renderMap({}, { markers: [LOG_MARKER] });
+
+    expect(listProps(Marker)).toMatchObject([{ image: matchImage("log-water") }]);
   });
 
   it("uses the dark theme's trail colour on satellite imagery", () => {
@@ -105,7 +116,7 @@ describe("overlays", () => {
 
     expect([...listProps(Circle), ...listProps(Marker)]).toMatchObject([
       { center: { latitude: 46, longitude: 14 }, radius: 12 },
-      { image: matchImage("position") },
+      { icon: matchImage("position") },
     ]);
   });
 
@@ -150,7 +161,7 @@ describe("draw mode", () => {
   it("makes each vertex a draggable marker", () => {
     renderMap({ shape: SHAPE });
 
-    expect(listProps(Marker)).toMatchObject([{ draggable: true, tappable: true, image: matchImage("vertex-last") }]);
+    expect(listProps(Marker)).toMatchObject([{ draggable: true, tappable: true, icon: matchImage("vertex-last") }]);
   });
 
   it.each([
