@@ -26,6 +26,7 @@ function isGroundDark({ isDark, offlineMap, camera, size }: GridMapProps): boole
 
 /** Everything on the map for one camera, from the bottom up, extended by `overscan` points on each side. */
 export function GridScene({ overscan, ...props }: GridMapProps & { overscan: number }) {
+  const hasDarkGround = isGroundDark(props);
   const { camera, offlineMap, overlays, selectedId, shape, position, liveLine, guideLine } = props;
   const width = props.size.width + 2 * overscan;
   const height = props.size.height + 2 * overscan;
@@ -34,7 +35,7 @@ export function GridScene({ overscan, ...props }: GridMapProps & { overscan: num
     () => offlineMap && <OfflineTileLayer offlineMap={offlineMap} {...camera} width={width} height={height} />,
     [offlineMap, camera, width, height],
   );
-  const layerProps = { projection, isDark: isGroundDark(props) };
+  const layerProps = { projection, isDark: hasDarkGround };
   const overlayStyle = [StyleSheet.absoluteFill, shape && styles.dimmed];
 
   return (
