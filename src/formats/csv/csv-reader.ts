@@ -42,7 +42,11 @@ function parseChunks(
 /** The name of each column, or null for one that holds the position. */
 function listPropertyNames({ columnNames, positionColumns, pairIndex, wktIndex }: CsvHeader): (string | null)[] {
   const axes = positionColumns ? [positionColumns.lat, positionColumns.lon] : [];
-  const positionIndexes = [pairIndex, wktIndex, ...axes.flatMap((axis) => Object.values(axis))];
+  const positionIndexes = [
+    pairIndex,
+    wktIndex,
+    ...axes.flatMap(({ degrees, minutes, seconds, hemisphere }) => [degrees, minutes, seconds, hemisphere]),
+  ];
   return columnNames.map((name, index) => (positionIndexes.includes(index) ? null : name));
 }
 
