@@ -96,6 +96,9 @@ test("log form with photos that are not attached yet", async ({ page, preview, t
   await preview.relaunch();
   await scrollToText(page, /aren't attached yet/);
   await takeScreenshot("log-form-interrupted");
+
+  await preview.pressButton("Leave out");
+  await takeScreenshot("log-form-leave-out");
 });
 
 test("log form without permissions", async ({ page, preview, takeScreenshot }) => {

@@ -4,7 +4,7 @@ import { useTheme } from "react-native-paper";
 
 import { SPACING } from "@/constants/layout";
 import { MAX_MEDIA_PER_RECORD } from "@/data/entities/media";
-import type { AttachmentEditor, AttachmentState } from "@/services/media/attachment-editor";
+import type { AttachmentState } from "@/services/media/attachment-editor";
 import { logError } from "@/utils/log-error";
 
 import { Button } from "../control/button";
@@ -18,8 +18,9 @@ const PERMISSION_ICONS = {
 } as const;
 
 interface Props {
-  editor: AttachmentEditor;
   state: AttachmentState;
+  onRetry: () => void;
+  onLeaveOut: () => void;
 }
 
 function openSettings() {
@@ -27,7 +28,7 @@ function openSettings() {
 }
 
 /** Says why nothing can be attached right now, with the next action. */
-export function AttachmentNotice({ editor, state: { attachments, captures, isBusy, problem } }: Props) {
+export function AttachmentNotice({ state: { attachments, captures, isBusy, problem }, onRetry, onLeaveOut }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (isBusy) {
@@ -47,12 +48,8 @@ export function AttachmentNotice({ editor, state: { attachments, captures, isBus
           message={t(hasFailed ? "media.problem.storeFailed" : "media.problem.interrupted", { count: captures.length })}
         />
         <View style={styles.row}>
-          <Button variant="text" label={t("media.problem.leaveOut")} onPress={() => editor.discardCaptures()} />
-          <Button
-            variant="tonal"
-            label={t(hasFailed ? "common.retry" : "media.problem.attach")}
-            onPress={() => editor.retryCaptures()}
-          />
+          <Button variant="text" label={t("media.leaveOut.label")} onPress={onLeaveOut} />
+          <Button variant="tonal" label={t(hasFailed ? "common.retry" : "media.problem.attach")} onPress={onRetry} />
         </View>
       </>
     );

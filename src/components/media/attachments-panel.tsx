@@ -24,7 +24,7 @@ interface Props {
 /** The photos and memos of a form, with the buttons that add them. */
 export function AttachmentsPanel({ editor, isDisabled }: Props) {
   const { t } = useTranslation();
-  const { state, removeAttachment } = useAttachments(editor);
+  const { state, removeAttachment, leaveOutCaptures } = useAttachments(editor);
   const { attachments, memoRecording, isBusy } = state;
   const photos = attachments.filter(({ type }) => type === "photo");
   const memos = attachments.filter(({ type }) => type === "audio");
@@ -67,7 +67,7 @@ export function AttachmentsPanel({ editor, isDisabled }: Props) {
           />
         </View>
       )}
-      <AttachmentNotice editor={editor} state={state} />
+      <AttachmentNotice state={state} onRetry={() => editor.retryCaptures()} onLeaveOut={leaveOutCaptures} />
       {photos.length > 0 && (
         <PhotoStrip
           photos={photos}

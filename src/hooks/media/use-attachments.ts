@@ -21,5 +21,16 @@ export function useAttachments(editor: AttachmentEditor) {
     if (isConfirmed) await editor.remove(attachment);
   }
 
-  return { state, removeAttachment };
+  async function leaveOutCaptures() {
+    const count = state.captures.length;
+    const isConfirmed = await confirm({
+      title: t("media.leaveOut.title", { count }),
+      message: t("media.leaveOut.message", { count }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await editor.discardCaptures();
+  }
+
+  return { state, removeAttachment, leaveOutCaptures };
 }

@@ -45,13 +45,18 @@ export const media = {
     interrupted_one: "{{count}} file isn't attached yet. It's safe on this phone.",
     interrupted_other: "{{count}} files aren't attached yet. They're safe on this phone.",
     attach: "Attach",
-    leaveOut: "Leave out",
+  },
+  leaveOut: {
+    label: "Leave out",
+    title_one: "Delete the file that isn't attached?",
+    title_other: "Delete the {{count}} files that aren't attached?",
+    message_one: "Fieldfare keeps no other copy of it.",
+    message_other: "Fieldfare keeps no other copy of them.",
   },
   loadFailed: "Couldn't load the photos and memos.",
   record: {
     restored: "You hadn't saved this yet. It's just as you left it.",
-    draftFailed:
-      "Storage may be full. What you entered is still here, but will be lost if the app closes before you save.",
+    draftFailed: "Storage may be full. Your changes will be lost if the app closes before you save.",
     invalidFields: "Check the marked fields, then save again.",
     deleteTitle: { log: "Delete this log?", zone: "Delete this zone?" },
     deleteMessage_zero: "“{{name}}” will be deleted from this phone. This can't be undone.",

@@ -78,6 +78,17 @@ describe("attachments", () => {
     expect(await screen.findByText("0 of 20")).toBeOnTheScreen();
   });
 
+  it("deletes a photo that could not be attached after a confirmation", async () => {
+    const { device, runtime } = await openNewLogForm();
+    jest.spyOn(device.photoPicker, "encodeJpeg").mockRejectedValue(new Error("ENOSPC"));
+    await pressButton("Camera");
+
+    await pressButton("Leave out");
+    await pressButton("Delete");
+
+    await waitFor(async () => expect(await listMediaPaths(runtime)).toEqual([]));
+  });
+
   it("shows the time of a running memo against the 10-minute cap", async () => {
     const { device } = await openNewLogForm();
     await startMemo();
