@@ -11,8 +11,6 @@ const TRANSFORMED_PACKAGES = [
   "kysely",
   "supercluster",
   "kdbush",
-  "flatbush",
-  "flatqueue",
   "robust-predicates",
   "color",
 ];

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
 
-import { EMPTY_FILTER, type RecordFilter } from "@/data/record-list";
+import type { RecordFilter } from "@/data/record-list";
 import type { RecordType } from "@/data/record-selection";
 import { foldSearchText } from "@/utils/fold-search-text";
 
@@ -74,13 +74,4 @@ export async function listMatchPositions(database: Database, search: RecordSearc
     )
     .executeTakeFirstOrThrow();
   return JSON.parse(json) as MatchPositions;
-}
-
-export async function listRecordIds(
-  database: Database,
-  expeditionId: string,
-  recordType: RecordType,
-): Promise<string[]> {
-  const days = await listMatchesByDay(database, { expeditionId, recordType, filter: EMPTY_FILTER });
-  return days.flatMap(({ ids }) => ids);
 }
