@@ -1,6 +1,6 @@
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { exportSelectionAtom } from "@/atoms/export-selection-atom";
 import { SPACING } from "@/constants/layout";
@@ -8,6 +8,8 @@ import { useOpenTab } from "@/hooks/use-open-tab";
 import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
 
 import { Button } from "../control/button";
+
+const MIN_BUTTON_WIDTH = 130;
 
 interface Props {
   expeditionId: string;
@@ -19,6 +21,7 @@ export function SummaryActions({ expeditionId }: Props) {
   const { activeExpeditionId } = useSettings();
   const updateSettings = useUpdateSettings();
   const setExportSelection = useSetAtom(exportSelectionAtom);
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale };
 
   function openTabForExpedition(tab: "map" | "export") {
     // Another expedition can become active while this Summary stays open, for example through the recording bar.
@@ -33,14 +36,14 @@ export function SummaryActions({ expeditionId }: Props) {
         icon="map-outline"
         label={t("expedition.summary.openMap")}
         onPress={() => openTabForExpedition("map")}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         variant="tonal"
         icon="share-variant-outline"
         label={t("expedition.summary.export")}
         onPress={() => openTabForExpedition("export")}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
@@ -48,5 +51,4 @@ export function SummaryActions({ expeditionId }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  button: { flexGrow: 1, minWidth: "45%" },
 });

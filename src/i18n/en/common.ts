@@ -1,5 +1,4 @@
 export const common = {
-  appName: "Fieldfare",
   tabs: { expeditions: "Expeditions", map: "Map", records: "Records", export: "Export" },
   back: "Back",
   cancel: "Cancel",
