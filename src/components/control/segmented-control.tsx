@@ -18,6 +18,8 @@ interface Props<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   const { colors, dark } = useTheme();
+  // The segments share one row, so more of them leave each label less room to grow.
+  const maxFontScale = options.length > 3 ? 1.2 : 1.5;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
       {options.map((option) => {
@@ -34,7 +36,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             <Text
               variant="labelLarge"
               tone={isSelected ? "default" : "muted"}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {option.label}
