@@ -5,7 +5,7 @@ import { getWorldSize, projectPosition, type Bounds } from "@/utils/geo/web-merc
 export const OVERSCAN = 128;
 
 const SNAP_SIZE = 64;
-const ZOOM_STEP = 0.5;
+const ZOOM_STEP = 0.25;
 
 /** The part of the world that overlays are selected for, and their level of detail. */
 export interface Viewport extends Bounds {
