@@ -9,7 +9,7 @@ import { getZone } from "@/database/repositories/zone-repository";
 import type { Database } from "@/database/schema";
 import { i18n } from "@/i18n";
 import { formatDateTime } from "@/utils/format/dates";
-import { formatQuantity, getArea, getLength, getTrailDistance } from "@/utils/format/measurements";
+import { formatQuantity, getTrailDistance, getZoneSize } from "@/utils/format/measurements";
 
 import type { RecordHit } from "./hit-test";
 
@@ -24,9 +24,9 @@ export function describeLog({ id, category, title, observedAt, utcOffsetMin }: L
   return { type: "log", id, recordStyle: LOG_CATEGORY_STYLES[category], title, subtitle };
 }
 
-function describeZone({ id, kind, name, colour, areaHa, lengthM }: Zone, units: Units): RecordPreview {
-  const measure = areaHa === null ? getLength(lengthM ?? 0, units) : getArea(areaHa, units);
-  const subtitle = `${i18n.t(`common.zoneKind.${kind}`)} · ${formatQuantity(measure)}`;
+function describeZone(zone: Zone, units: Units): RecordPreview {
+  const { id, kind, name, colour } = zone;
+  const subtitle = `${i18n.t(`common.zoneKind.${kind}`)} · ${formatQuantity(getZoneSize(zone, units))}`;
   return { type: "zone", id, recordStyle: { ...ZONE_KIND_STYLES[kind], colour }, title: name, subtitle };
 }
 
