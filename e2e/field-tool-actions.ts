@@ -24,7 +24,7 @@ export function pickMap(preview: PreviewPage, file: string | FileContent): Promi
 /** Opens the Detail of the demo's camera trap, and returns its position. */
 export async function openCameraTrap(page: Page, preview: PreviewPage): Promise<Position> {
   await preview.openTab("Records");
-  await page.getByPlaceholder(/^Search/).fill("Camera trap");
+  await preview.fillField("Search", "Camera trap");
   await openLogDetail(page, preview, /Camera trap/);
   const positionText = await page.getByText(/^45\.\d{5}, 14\.\d{5}$/).innerText();
   const [lat = NaN, lon = NaN] = positionText.split(", ").map(Number);

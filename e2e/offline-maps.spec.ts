@@ -18,7 +18,7 @@ test("a gdal_translate map draws a known point under the user's position", async
   await preview.pressButton("Back");
   await openOfflineMaps(preview);
   await pickMap(preview, createGdalMbtiles(testInfo.outputDir, DEMO_CENTER, "PNG"));
-  await expect(page.getByText("In use")).toBeVisible();
+  await expect(page.getByText("In use", { exact: true })).toBeVisible();
 
   await preview.openTab("Map");
   await waitForTiles(page);

@@ -63,7 +63,7 @@ test("go to a zone", async ({ page, preview, takeScreenshot }) => {
   await preview.open();
   await preview.openTab("Records");
   await page.getByRole("radio", { name: /^Zones/ }).click();
-  await page.getByPlaceholder(/^Search/).fill("Plot A");
+  await preview.fillField("Search", "Plot A");
   await preview.pressButton(/Plot A/);
   await startGuidance(page, preview);
   await waitForTiles(page);
