@@ -29,9 +29,10 @@ function createConditions(search: RecordSearch): RawBuilder<unknown>[] {
   if (recordType === "zone" && filter.kinds.length > 0) conditions.push(sql`kind IN (${sql.join(filter.kinds)})`);
   if (filter.fromDay !== null || filter.toDay !== null) conditions.push(createDayCondition(search));
   if (recordType !== "trail" && filter.hasMedia) conditions.push(sql`id IN (SELECT ownerId FROM media)`);
-  // Unlike LIKE, instr has no wildcards, so "%" and "_" are plain text.
-  for (const word of foldSearchText(filter.searchText).match(/\S+/g) ?? [])
-    conditions.push(sql`instr(searchText, ${word}) > 0`);
+  for (const word of foldSearchText(filter.searchText).match(/\S+/g) ?? []) {
+    // GLOB scans long notes faster than instr. Brackets make its wildcards plain text.
+    conditions.push(sql`searchText GLOB ${`*${word.replace(/[*?[]/g, "[$&]")}*`}`);
+  }
   return conditions;
 }
 

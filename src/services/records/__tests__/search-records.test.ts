@@ -116,7 +116,7 @@ describe("text search", () => {
     expect(await findTitles({ logs: [buildLog({ title })] }, { searchText })).toEqual([title]);
   });
 
-  it.each(["%", "_", "'"])("treats %s as text", async (character) => {
+  it.each(["%", "_", "'", "*", "?", "[", "]", "[0]", "\\"])("treats %s as text", async (character) => {
     const logs = [buildLog({ title: `Cover 50${character}` }), buildLog({ title: "Cover 500" })];
 
     expect(await findTitles({ logs }, { searchText: `50${character}` })).toEqual([`Cover 50${character}`]);
