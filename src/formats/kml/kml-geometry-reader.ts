@@ -2,7 +2,7 @@ import { parseDecimal } from "../import/parse-decimal";
 import { parsePointTime } from "../import/parse-time";
 import { CHECKPOINT_INTERVAL, mapInSlices, type ProgressCheckpoint } from "../import/progress-checkpoint";
 import { createSourcePoint, type SourceGeometry, type SourcePoint } from "../import/source-feature";
-import { filterChildren, findChild, getChildText, type XmlElement } from "../xml/xml-element";
+import { filterChildren, findChild, getAttribute, getChildText, type XmlElement } from "../xml/xml-element";
 
 // The standard forbids spaces inside a tuple, but Google Earth accepts them.
 const TUPLE_PATTERN = /[^\s,]+(?:\s*,\s*[^\s,]+)*/g;
@@ -35,6 +35,12 @@ function readTrackPoints(track: XmlElement, checkpoint: ProgressCheckpoint): Pro
   });
 }
 
+/** The names of a track's per-point arrays, such as the heart rate. */
+function listPointValueNames(track: XmlElement): string[] {
+  const schemaData = findChild(findChild(track, "ExtendedData"), "SchemaData");
+  return schemaData ? filterChildren(schemaData, "SimpleArrayData").map((array) => getAttribute(array, "name")) : [];
+}
+
 async function readRings(polygon: XmlElement, checkpoint: ProgressCheckpoint): Promise<SourcePoint[][]> {
   const outline = findChild(findChild(polygon, "outerBoundaryIs") ?? polygon, "LinearRing");
   if (!outline) return [];
@@ -48,6 +54,7 @@ async function readRings(polygon: XmlElement, checkpoint: ProgressCheckpoint): P
 export async function readKmlGeometries(parent: XmlElement, checkpoint: ProgressCheckpoint): Promise<SourceGeometry[]> {
   const geometries: SourceGeometry[] = [];
   const segments: SourcePoint[][] = [];
+  const unreadValueNames = new Set<string>();
   let firstTimeText = "";
 
   async function readChildren({ children }: XmlElement): Promise<void> {
@@ -64,6 +71,7 @@ export async function readKmlGeometries(parent: XmlElement, checkpoint: Progress
       } else if (name === "Track") {
         segments.push(await readTrackPoints(element, checkpoint));
         firstTimeText ||= getChildText(element, "when");
+        for (const valueName of listPointValueNames(element)) unreadValueNames.add(valueName);
       } else if (name === "Model") {
         geometries.push({ type: "unreadable", reason: "unsupportedType", detail: name });
       } else if (name === "MultiGeometry" || name === "MultiTrack" || name === "GeometryCollection") {
@@ -76,6 +84,8 @@ export async function readKmlGeometries(parent: XmlElement, checkpoint: Progress
   }
 
   await readChildren(parent);
-  if (segments.length > 0) geometries.push({ type: "track", segments, firstTimeText });
+  if (segments.length > 0) {
+    geometries.push({ type: "track", segments, firstTimeText, unreadValueNames: [...unreadValueNames] });
+  }
   return geometries;
 }

@@ -105,6 +105,15 @@ describe("a KML placemark", () => {
     expect(reasons).toEqual(["pointTimesDropped"]);
   });
 
+  it("lists a track's per-point values as left out", async () => {
+    const heartRates = '<gx:SimpleArrayData name="heartrate"><gx:value>91</gx:value></gx:SimpleArrayData>';
+    const extendedData = `<ExtendedData><SchemaData>${heartRates}</SchemaData></ExtendedData>`;
+
+    const { issues } = await planImport(createKml(`<gx:Track><gx:coord>14 46</gx:coord>${extendedData}</gx:Track>`));
+
+    expect(issues).toMatchObject([{ reason: "pointValuesDropped", detail: "heartrate" }]);
+  });
+
   it("turns an HTML description into plain text", async () => {
     const html = "<p>Wet &amp; <b>deep</b></p><table><tr><td>pH</td><td>7</td></tr></table><script>alert(1)</script>";
 
