@@ -4,9 +4,9 @@ import type { TrackPoint } from "@/data/entities/trail";
 import type { Zone } from "@/data/entities/zone";
 import type { Position } from "@/data/geo";
 import type { LocationFix } from "@/data/services/location-provider";
-import type { FinishedTrail } from "@/services/store-finished-trail";
 import { createId } from "@/utils/create-id";
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, toCoordinate } from "@/utils/geo/distance";
+import type { FinishedTrail } from "@dev/demo/store-finished-trail";
 
 import { TEST_START_TIME } from "./fakes/fake-clock";
 

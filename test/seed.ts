@@ -12,9 +12,9 @@ import { insertMedia } from "@/database/repositories/media-repository";
 import { updateSettings } from "@/database/repositories/settings-repository";
 import { insertZones } from "@/database/repositories/zone-repository";
 import type { AppRuntime } from "@/services/app-runtime";
-import { storeFinishedTrail, type FinishedTrail } from "@/services/store-finished-trail";
 import { createId } from "@/utils/create-id";
 import { createCheckpoint } from "@/utils/time-slicing";
+import { storeFinishedTrail, type FinishedTrail } from "@dev/demo/store-finished-trail";
 
 import { buildExpedition } from "./builders";
 import { TEST_START_TIME } from "./fakes/fake-clock";

@@ -5,7 +5,6 @@ import { insertLogs } from "@/database/repositories/log-repository";
 import { insertMedia } from "@/database/repositories/media-repository";
 import { insertZones } from "@/database/repositories/zone-repository";
 import type { StorageContext } from "@/services/storage-context";
-import { storeFinishedTrail } from "@/services/store-finished-trail";
 import { chunkArray } from "@/utils/chunk-array";
 import { updateCrc32 } from "@/utils/crc32";
 import { createId } from "@/utils/create-id";
@@ -16,6 +15,7 @@ import { localPointToPosition, type LocalPoint } from "./demo-center";
 import { createLog, createZone, writeLogMedia, type MediaContent } from "./record-factories";
 import { createSamplePhoto } from "./sample-media";
 import { createSeededRandom, type SeededRandom } from "./seeded-random";
+import { storeFinishedTrail } from "./store-finished-trail";
 import { OBSERVATIONS } from "./survey-observations";
 import { createWalkedTrail, walkRandomly } from "./walk-simulation";
 

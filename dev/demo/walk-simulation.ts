@@ -1,9 +1,9 @@
 import type { TrackPoint } from "@/data/entities/trail";
-import type { FinishedTrail } from "@/services/store-finished-trail";
 import { createId } from "@/utils/create-id";
 
 import { localPointToPosition, type LocalPoint } from "./demo-center";
 import type { SeededRandom } from "./seeded-random";
+import type { FinishedTrail } from "./store-finished-trail";
 import { getElevationM } from "./terrain-model";
 
 export const POINT_INTERVAL_MS = 5000;

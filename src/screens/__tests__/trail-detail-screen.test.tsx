@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import type { FinishedTrail } from "@/services/store-finished-trail";
+import type { FinishedTrail } from "@dev/demo/store-finished-trail";
 import { buildTrail, offsetPosition } from "@test/builders";
 import { getMapOverlays, installFakeMap } from "@test/map-actions";
 import { listTrails, readRecordedTotals } from "@test/recording-actions";

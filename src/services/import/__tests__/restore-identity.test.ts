@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { LOG_CATEGORIES } from "@/data/entities/log";
 import { ZONE_KINDS } from "@/data/entities/zone";
-import type { FinishedTrail } from "@/services/store-finished-trail";
+import type { FinishedTrail } from "@dev/demo/store-finished-trail";
 import { buildExpedition, buildLog, buildTrail, buildZone } from "@test/builders";
 import { createPickedFile } from "@test/fakes/fake-file-picker";
 import { createEmptyDevice, exportBytes, importFile, readStoredData } from "@test/import-actions";

@@ -1,10 +1,10 @@
 import type { TrackPoint, Trail, TrailSegment } from "@/data/entities/trail";
-import { insertFinishedSegment } from "@/database/repositories/segment-repository";
+import { insertRows } from "@/database/insert-rows";
 import { insertTrackPoints } from "@/database/repositories/track-point-repository";
 import { insertTrail } from "@/database/repositories/trail-repository";
 import type { Database } from "@/database/schema";
 import { chunkArray } from "@/utils/chunk-array";
-import { computeSegmentTotals } from "@/utils/geo/segment-totals";
+import { computeSegmentTotals, type SegmentTotals } from "@/utils/geo/segment-totals";
 
 const POINT_BATCH_SIZE = 1000;
 
@@ -13,7 +13,22 @@ export interface FinishedTrail {
   segments: { segment: TrailSegment; points: TrackPoint[] }[];
 }
 
-/** Stores a trail that was not recorded by this process, with its totals. It commits in batches, not atomically. */
+/** Inserts a segment that will receive no further points. Its points are inserted separately, afterwards. */
+async function insertFinishedSegment(database: Database, segment: TrailSegment, totals: SegmentTotals): Promise<void> {
+  const { pointCount, distanceM, simplifiedLine, distanceMByDay } = totals;
+  await database
+    .insertInto("trailSegment")
+    .values({ ...segment, pointCount, distanceM, simplifiedLine: JSON.stringify(simplifiedLine) })
+    .execute();
+  const dayRows = [...distanceMByDay].map(([localDay, dayDistanceM]) => ({
+    ...segment,
+    localDay,
+    distanceM: dayDistanceM,
+  }));
+  await insertRows(database, "segmentDay", ["trailId", "segment", "localDay", "distanceM"], dayRows);
+}
+
+/** Stores a demo or test trail with its totals. It commits in batches, not atomically. */
 export async function storeFinishedTrail(
   database: Database,
   { trail, segments }: FinishedTrail,
