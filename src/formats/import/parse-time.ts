@@ -112,7 +112,7 @@ export function parseTime(sourceText: string, order: DateOrder | null = null): P
 }
 
 /** Reads `UTC`, `+02:00` or `GMT-5`. Returns null for any other text, such as the name of a region. */
-export function parseZone(text: string): ParsedTime["zone"] {
+export function parseTimeZone(text: string): ParsedTime["zone"] {
   return parseTime(`2000-01-01 00:00:00 ${text}`)?.zone ?? null;
 }
 

@@ -4,7 +4,7 @@ import { MINUTE_MS } from "@/utils/local-time";
 import type { FieldName } from "./field-names";
 import type { RecordContext } from "./import-plan";
 import { parseDecimal } from "./parse-decimal";
-import { hasShortYear, parseTime, parseZone, type ParsedTime } from "./parse-time";
+import { hasShortYear, parseTime, parseTimeZone, type ParsedTime } from "./parse-time";
 
 export interface RecordTime {
   instant: number;
@@ -28,7 +28,7 @@ export function takeUtcOffsetMin({ fields }: RecordContext): number | null {
 /** The zone of a time that names none itself: from a column of its own, the column's name, or the format. */
 function takeDefaultZone({ fields, document }: RecordContext): ParsedTime["zone"] {
   const isUtc = document.isUtcByDefault || fields.isNamedUtc("time") || fields.isNamedUtc("dateTime");
-  return isUtc ? "utc" : fields.take("timeZone", parseZone);
+  return isUtc ? "utc" : fields.take("timeZone", parseTimeZone);
 }
 
 /** Lists what makes a time that was read doubtful. */

@@ -32,7 +32,7 @@ export function assertInBand(lat: number, band: string): void {
   if (!isInBands(lat, band)) throw new UserFacingError(i18n.t("position.problem.bandMismatch", { band }));
 }
 
-export function parseZone(text: string): number {
+export function parseGridZone(text: string): number {
   const zone = Number(text);
   if (zone < 1 || zone > ZONE_COUNT) throw new UserFacingError(i18n.t("position.problem.zoneRange"));
   return zone;

@@ -6,7 +6,7 @@ import { i18n } from "@/i18n";
 
 import { unwrapLongitude } from "../geo/distance";
 import { normalizeSymbols } from "./angle";
-import { assertInBand, BAND_GROUP, normalizeForGrid, parseZone } from "./grid-zone";
+import { assertInBand, BAND_GROUP, normalizeForGrid, parseGridZone } from "./grid-zone";
 
 /** From a 1 km square to a 1 m square. */
 const MIN_DIGIT_COUNT = 4;
@@ -38,7 +38,7 @@ export function parseMgrs(text: string): Position {
   if (digits.length % 2 !== 0 || (secondDigits && secondDigits.length !== firstDigits.length)) {
     throw new UserFacingError(i18n.t("position.problem.unequalDigits"));
   }
-  const zone = parseZone(zoneText);
+  const zone = parseGridZone(zoneText);
   // toPoint checks neither the square nor the band, and returns a distant position for a wrong letter.
   if (!COLUMN_LETTERS[zone % 3]?.includes(square.charAt(0)) || !ROW_LETTERS.includes(square.charAt(1))) {
     throw new UserFacingError(i18n.t("position.problem.unknownSquare", { zone, square }));

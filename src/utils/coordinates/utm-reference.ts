@@ -12,7 +12,7 @@ import {
   isInBands,
   isInGrid,
   normalizeForGrid,
-  parseZone,
+  parseGridZone,
   ZONE_WIDTH_DEG,
 } from "./grid-zone";
 
@@ -60,7 +60,7 @@ export function parseUtm(text: string): Position {
   if (!zoneText || !letter || !eastingText || !northingText) {
     throw new UserFacingError(i18n.t("position.problem.unreadableUtm"));
   }
-  const zone = parseZone(zoneText);
+  const zone = parseGridZone(zoneText);
   const eastingM = Number(eastingText.replace(",", "."));
   const northingM = Number(northingText.replace(",", "."));
   if (eastingM < MIN_EASTING_M || eastingM > MAX_EASTING_M) {
